@@ -1,0 +1,3 @@
+export { makeStyles } from './makeStyles';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { withAlpha } from './themes';
