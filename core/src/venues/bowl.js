@@ -14,12 +14,12 @@ const SIDES = {
   topLeft: { x: [-1, -1], y: [-1, -1], turns: [2, 3] },
 };
 
-// A corner's wedge is wider at the back, so its label sits behind the middle row.
-const CORNER_LABEL_DEPTH = 0.58;
-
 const between = ([from, to], fraction) => from + (to - from) * fraction;
 const tidy = (value) => Math.round(value * 10) / 10;
 const isCorner = (side) => SIDES[side].turns[0] !== SIDES[side].turns[1];
+
+// A wedge is wider at the back, so its centre of area is behind its middle row.
+const wedgeCentre = ([front, back]) => (2 * (back ** 3 - front ** 3)) / (3 * (back ** 2 - front ** 2));
 
 function pointAt(bowl, side, along, distance) {
   const { x, y, turns } = SIDES[side];
@@ -42,7 +42,7 @@ function outline(bowl, side, [start, end], [front, back]) {
  */
 export function drawStand(bowl, { side, labels, depth, span = [0, 1] }) {
   const along = (index) => between(span, index / labels.length);
-  const labelDistance = between(depth, isCorner(side) ? CORNER_LABEL_DEPTH : 0.5);
+  const labelDistance = isCorner(side) ? wedgeCentre(depth) : between(depth, 0.5);
 
   return labels.map((label, index) => {
     const [labelX, labelY] = pointAt(bowl, side, along(index + 0.5), labelDistance);

@@ -35,7 +35,7 @@ export const LAVELL_EDWARDS_STADIUM = {
     ),
   ],
   scenery: [
-    footballField({ length: 218, paint: '#0B3FA3' }),
+    footballField({ length: 212, paint: '#0B3FA3' }),
     building({ x: 0, y: -143, length: 130, name: 'Press box' }),
     northArrow({ x: 163, y: -140 }),
   ],
