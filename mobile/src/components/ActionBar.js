@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Button } from './Button';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function ActionBar({ caption, amount, ...buttonProps }) {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" style={styles.bar}>
+      <View accessible style={styles.total}>
+        <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.4}>
+          {caption}
+        </Text>
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {amount}
+        </Text>
+      </View>
+      <Button round {...buttonProps} style={styles.button} />
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, shadows }) => ({
+  bar: {
+    minHeight: 72,
+    paddingLeft: spacing.xxl,
+    paddingRight: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: 36,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  total: { maxWidth: '58%' },
+  button: { flexShrink: 1 },
+}));

@@ -1,0 +1,29 @@
+import { useIsOffline } from '../store/useIsOffline';
+import { makeStyles, withAlpha } from '../theme';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  if (!useIsOffline()) return null;
+  return (
+    <Row accessible role="status" aria-live="polite" justify="center" wrap style={styles.banner}>
+      <Icon name="wifi-off" size={16} tone="warning" />
+      <Text variant="caption" weight="bold" tone="warning">
+        Offline
+      </Text>
+      <Text variant="caption" tone="warning">
+        Showing what you last saw
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  banner: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    backgroundColor: withAlpha(colors.warning, 0.12),
+  },
+}));

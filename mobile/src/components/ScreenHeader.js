@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import { BackButton } from './BackButton';
+import { FeedbackButton } from './FeedbackButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leading, actions }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const large = variant === 'tab' && !onBack;
+  const align = large ? 'left' : 'center';
+  return (
+    <Row style={[styles.header, !large && styles.ruled, { marginTop: insets.top }]}>
+      {large ? leading : <BackButton closes={variant === 'modal'} onPress={onBack} />}
+      <View style={styles.titles}>
+        {title ? (
+          <Text
+            role="heading"
+            variant={large ? 'title' : 'heading'}
+            align={align}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={large && !leading && styles.largeTitle}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="small" tone="secondary" align={align} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+      <FeedbackButton />
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, type }) => ({
+  header: { paddingHorizontal: spacing.gutter, paddingVertical: 10 },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  titles: { flex: 1 },
+  largeTitle: type.display,
+}));

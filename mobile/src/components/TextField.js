@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { makeStyles, useTheme } from '../theme';
+import { FieldFrame } from './FieldFrame';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function TextField({
+  label,
+  error,
+  hint,
+  icon,
+  prefix,
+  trailing,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint} style={style}>
+      <Row style={[styles.box, focused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} tone="secondary" />}
+        {prefix && <Text tone="secondary">{prefix}</Text>}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accentText}
+          secureTextEntry={secureTextEntry && !revealed}
+          {...inputProps}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {secureTextEntry && (
+          <Touchable
+            aria-label={revealed ? 'Hide what you typed' : 'Show what you typed'}
+            onPress={() => setRevealed(!revealed)}
+            style={styles.reveal}
+          >
+            <Icon name={revealed ? 'eye-off-outline' : 'eye-outline'} tone="secondary" />
+          </Touchable>
+        )}
+        {trailing}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, radius, fonts, touchTarget }) => ({
+  box: {
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  focused: { borderColor: colors.accentText },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 132, paddingVertical: spacing.md, verticalAlign: 'top' },
+  reveal: {
+    width: touchTarget,
+    height: touchTarget,
+    marginRight: -spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

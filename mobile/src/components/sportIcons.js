@@ -1,0 +1,1 @@
+export const SPORT_ICONS = { nba: 'basketball', nhl: 'hockey-sticks', mls: 'soccer', ncaaf: 'football' };
