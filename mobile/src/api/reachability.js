@@ -1,0 +1,20 @@
+import { SECOND } from '@beehive-seats/core/time';
+import NetInfo from '@react-native-community/netinfo';
+import { REQUEST_TIMEOUT } from './client';
+
+/** Reports whether our own server answers, which a phone with full bars can't tell from its network. */
+export function watchReachability(apiUrl, onChange) {
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/api/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+    reachabilityShortTimeout: 3 * SECOND,
+    reachabilityRequestTimeout: REQUEST_TIMEOUT,
+    useNativeReachability: false,
+  });
+  return NetInfo.addEventListener(({ isInternetReachable }) => {
+    if (typeof isInternetReachable === 'boolean') onChange(isInternetReachable);
+  });
+}
+
+export const recheckReachability = () => NetInfo.refresh();

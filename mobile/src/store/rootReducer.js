@@ -1,0 +1,19 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { sessionEnded, sessionSlice } from '../features/auth/sessionSlice';
+import { clockSlice } from './clockSlice';
+import { connectionSlice } from './connectionSlice';
+import { cacheReducer } from './offlineCache';
+
+const slices = combineSlices(
+  { [api.reducerPath]: cacheReducer },
+  clockSlice,
+  connectionSlice,
+  // A feature's slice belongs to whoever is signed in, and starts over when they sign out.
+  sessionSlice,
+);
+
+const withoutFeatures = ({ api, clock, connection }) => ({ api, clock, connection });
+
+export const rootReducer = (state, action) =>
+  slices(sessionEnded.match(action) ? withoutFeatures(state) : state, action);
