@@ -1,0 +1,42 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createServer } from '../../server/src/create-server.js';
+import { Jobs } from '../../server/src/platform/jobs.service.js';
+import { createLogger } from '../../server/src/platform/logger.js';
+import { Sweeper } from '../../server/src/platform/sweeper.service.js';
+import { readSettings } from '../../server/src/settings.js';
+import { addDevRoutes } from './dev-routes.js';
+import { DEV_ENVIRONMENT } from './environment.js';
+import { createRecorder } from './recorder.js';
+
+/** The real server with stand-ins handed in, and the /dev routes beside its own. */
+export async function startDevServer({ environment, clock, payments, limitByAddress = false, ...services }) {
+  const settings = { ...readSettings({ ...DEV_ENVIRONMENT, ...environment }), limitByAddress };
+  const { texts = createRecorder(), push = createRecorder() } = services;
+  const { logger = createLogger(settings.logLevel, process.stderr) } = services;
+  const app = await createServer({ settings, logger, clock, payments, texts, push });
+  const [jobs, sweeper] = [app.get(Jobs), app.get(Sweeper)];
+
+  const tellBanksTheTime = () => payments.passTime({ now: clock.now().getTime() });
+  sweeper.add('tell the banks the time', () => tellBanksTheTime().then(() => 0));
+
+  /** Resolves once all the work that is due has run, and the work that it led to. */
+  async function settle() {
+    await tellBanksTheTime();
+    do {
+      while (await jobs.backlog()) await sleep(5);
+    } while ((await sweeper.sweep()) || (await jobs.backlog()));
+  }
+
+  async function moveClockTo(instant) {
+    await settle();
+    await clock.moveTo(instant);
+    await settle();
+  }
+
+  const server = { app, clock, payments, texts, push, settle, moveClockTo };
+  addDevRoutes(server);
+  await app.listen(settings.port, settings.host);
+  const url = `http://${settings.host}:${app.getHttpServer().address().port}`;
+  await payments.configure({ pagesUrl: `${url}/dev/pages` });
+  return { ...server, url };
+}

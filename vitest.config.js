@@ -1,0 +1,23 @@
+import { pathToFileURL } from 'node:url';
+import { defineConfig } from 'vitest/config';
+import { compile, isServerSource } from './server/compile/compile.js';
+
+const serverDecorators = {
+  name: 'server-decorators',
+  enforce: 'pre',
+  transform(code, path) {
+    const url = pathToFileURL(path).href;
+    return isServerSource(url) ? compile(code, url) : null;
+  },
+};
+
+export default defineConfig({
+  plugins: [serverDecorators],
+  test: {
+    include: ['{core,server,dev}/**/*.test.js'],
+    env: { TZ: 'UTC' },
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
