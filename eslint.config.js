@@ -76,6 +76,9 @@ export default [
       ],
     },
   },
-  { files: ['dev/preview/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/preview/**', 'dev/payments/pages/**', 'e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['mobile/**/*.test.js', 'mobile/test/**'], languageOptions: { globals: globals.jest } },
 ];
