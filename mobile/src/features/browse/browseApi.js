@@ -1,0 +1,33 @@
+import { api } from '../../api/api';
+import { pagedList } from '../../api/pagedList';
+
+const gameTag = (result, error, { gameId }) => [{ type: 'Game', id: gameId }];
+
+const browseApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getGameListings: pagedList(build, {
+      query: ({ gameId, ...filters }) => ({ url: `/games/${gameId}/listings`, params: filters }),
+      providesTags: gameTag,
+    }),
+    getSectionPrices: build.query({
+      query: ({ gameId, quantity }) => ({ url: `/games/${gameId}/sections`, params: { quantity } }),
+      transformResponse: ({ items }) => Object.fromEntries(items.map((item) => [item.sectionId, item])),
+      providesTags: gameTag,
+    }),
+    getListing: build.query({
+      query: (id) => `/listings/${id}`,
+      providesTags: (result, error, id) => [{ type: 'Listing', id }],
+    }),
+  }),
+});
+
+export const { useGetGameListingsInfiniteQuery, useGetSectionPricesQuery, useGetListingQuery } = browseApi;
+
+/** Reads the pages that are already loaded, and fetches nothing. */
+export const useLoadedGameListings = browseApi.endpoints.getGameListings.useInfiniteQueryState;
+
+/** A row holds all that Listing shows, so that screen can open at once, and offline too. */
+export const primeListing = (row, game) =>
+  api.util.upsertQueryEntries([
+    { endpointName: 'getListing', arg: row.id, value: { ...row, game, status: 'active', actions: [] } },
+  ]);

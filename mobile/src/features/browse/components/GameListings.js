@@ -1,0 +1,116 @@
+import { isOnSale } from '@beehive-seats/core/games';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { makeStyles } from '../../../theme';
+import { SeatMap } from '../../seatMap/components/SeatMap';
+import { useVenue } from '../../seatMap/useVenue';
+import { WatchButton } from '../../watches/components/WatchButton';
+import { primeListing, useGetSectionPricesQuery } from '../browseApi';
+import { useGameListings } from '../useGameListings';
+import { GameNotice } from './GameNotice';
+import { ListEnd } from './ListEnd';
+import { ListingRow } from './ListingRow';
+import { NoListings } from './NoListings';
+import { QuantityFilter } from './QuantityFilter';
+
+const idOf = (row) => row.id;
+
+export function GameListings({ game, firstSectionId, now }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const venue = useVenue(game);
+  const [chosenId, setChosenId] = useState(firstSectionId);
+  const [quantity, setQuantity] = useState();
+
+  const gameId = game.id;
+  const section = venue.sections.find(({ id }) => id === chosenId);
+  const sectionId = section?.id;
+  const listings = useGameListings({ gameId, sectionId, quantity });
+  const prices = useGetSectionPricesQuery({ gameId, quantity });
+  const refresh = usePullToRefresh(() => Promise.all([listings.refetch(), prices.refetch()]));
+
+  const toggleSection = useCallback(
+    ({ id }) => setChosenId((chosen) => (chosen === id ? undefined : id)),
+    [],
+  );
+
+  function clearFilters() {
+    setChosenId(undefined);
+    setQuantity(undefined);
+  }
+
+  const openListing = useCallback(
+    (row) => {
+      dispatch(primeListing(row, game));
+      navigation.navigate('Listing', { listingId: row.id, quantity: row.quantity });
+    },
+    [dispatch, navigation, game],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <ListingRow row={item} now={now} onPress={openListing} />,
+    [now, openListing],
+  );
+
+  return (
+    <FlashList
+      {...refresh}
+      data={listings.rows}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      onEndReached={listings.loadMore}
+      onEndReachedThreshold={2}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Stack gap="sm" style={styles.header}>
+          <GameNotice game={game} now={now} />
+          <SeatMap
+            venue={venue}
+            selectedId={sectionId}
+            prices={prices.isError ? prices.currentData : prices.data}
+            onSelect={toggleSection}
+          />
+          <Row wrap style={styles.filters}>
+            <QuantityFilter value={quantity} onChange={setQuantity} />
+            {section && (
+              <Chip
+                selected
+                label={`Section ${section.label}`}
+                aria-label={`Clear Section ${section.label}`}
+                trailingIcon="close"
+                onPress={() => setChosenId(undefined)}
+              />
+            )}
+            <WatchButton gameId={gameId} sectionId={sectionId} style={styles.watch} />
+          </Row>
+        </Stack>
+      }
+      ListFooterComponent={
+        listings.complete && listings.rows.length === 0 ? (
+          <NoListings
+            gameId={gameId}
+            section={section}
+            quantity={quantity}
+            canSell={isOnSale(game, now)}
+            onClearFilters={clearFilters}
+          />
+        ) : (
+          <ListEnd listings={listings} />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  filters: { rowGap: 0, columnGap: 6 },
+  watch: { marginLeft: 'auto' },
+}));

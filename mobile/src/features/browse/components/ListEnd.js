@@ -1,0 +1,33 @@
+import { countOf } from '@beehive-seats/core/wording';
+import { View } from 'react-native';
+import { Notice } from '../../../components/Notice';
+import { SkeletonRows } from '../../../components/SkeletonRows';
+import { Text } from '../../../components/Text';
+
+/** What follows the last row: more on the way, a failure to fetch them, or the count of them all. */
+export function ListEnd({ listings: { rows, total, complete, error, retry } }) {
+  if (complete) {
+    return (
+      <Text variant="caption" tone="secondary" align="center">
+        {`${countOf(total, 'listing')} · every price includes the fee`}
+      </Text>
+    );
+  }
+  if (error) {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-alert-outline"
+        title={rows.length > 0 ? 'There may be more seats' : 'We couldn’t load the seats'}
+        action={{ title: 'Try again', onPress: retry }}
+      >
+        {error.message}
+      </Notice>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label="Loading seats">
+      <SkeletonRows count={rows.length > 0 ? 1 : 3} tile={false} />
+    </View>
+  );
+}

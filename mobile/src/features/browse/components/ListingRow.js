@@ -1,0 +1,48 @@
+import { countOf, formatPlace, formatSeatNumbers } from '@beehive-seats/core/wording';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AllInPrice } from '../../../components/AllInPrice';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme';
+import { formatSellerRecord } from '../sellerRecord';
+import { ListingBadges } from './ListingBadges';
+
+export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
+  const styles = useStyles();
+  return (
+    <Card testID="listing-row" onPress={() => onPress(row)} style={styles.card}>
+      <View style={styles.offer}>
+        <View style={styles.words}>
+          <Text variant="heading">{formatPlace(row)}</Text>
+          <Text variant="caption" tone="secondary">
+            {`${formatSeatNumbers(row.seats)} · ${countOf(row.quantityAvailable, 'ticket')}`}
+          </Text>
+        </View>
+        <AllInPrice quantity={row.quantity} eachCents={row.eachCents} totalCents={row.totalCents} />
+      </View>
+      <ListingBadges listing={row} />
+      <View style={styles.seller}>
+        <Icon name="account-check" size={15} tone="secondary" />
+        <Text variant="small" tone="secondary" style={styles.words}>
+          {formatSellerRecord(row.seller, now)}
+        </Text>
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  card: { gap: 10, marginBottom: 10, paddingBottom: spacing.md },
+  offer: { flexDirection: 'row', gap: spacing.sm },
+  words: { flex: 1, gap: 3 },
+  seller: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

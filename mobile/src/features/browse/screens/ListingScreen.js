@@ -1,0 +1,89 @@
+import { formatGameStart, gameTitle, isOnSale } from '@beehive-seats/core/games';
+import { formatPlace } from '@beehive-seats/core/wording';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { QueryState } from '../../../components/QueryState';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { useLiveGame } from '../../../store/useLive';
+import { useNow } from '../../../store/useNow';
+import { useMe } from '../../auth/useMe';
+import { useGetConfigQuery } from '../../catalog/catalogApi';
+import { WatchButton } from '../../watches/components/WatchButton';
+import { useGetListingQuery } from '../browseApi';
+import { BrowseSkeleton } from '../components/BrowseSkeleton';
+import { BuyBar } from '../components/BuyBar';
+import { ListingBadges } from '../components/ListingBadges';
+import { ListingMap } from '../components/ListingMap';
+import { ListingNotice } from '../components/ListingNotice';
+import { PriceBill } from '../components/PriceBill';
+import { QuantityCard } from '../components/QuantityCard';
+import { SellerCard } from '../components/SellerCard';
+import { offerOf } from '../offer';
+
+export function ListingScreen({ navigation, route }) {
+  const { listingId, quantity: wanted } = route.params;
+  const viewer = useMe();
+  const now = useNow();
+  const config = useGetConfigQuery();
+  const query = useGetListingQuery(listingId);
+  const listing = query.data;
+  useLiveGame(listing?.gameId);
+
+  const offer =
+    listing &&
+    config.data &&
+    offerOf({ listing, viewer, wanted, serviceFeeCents: config.data.serviceFeeCents, now });
+  const forSale = offer?.price && !offer.own;
+
+  return (
+    <Screen
+      title={listing ? formatPlace(listing) : 'Listing'}
+      subtitle={listing && `${gameTitle(listing.game)} · ${formatGameStart(listing.game, now)}`}
+      onRefresh={query.refetch}
+      footer={forSale && <BuyBar listingId={listing.id} price={offer.price} />}
+    >
+      <QueryState query={listing ? config : query} skeleton={<BrowseSkeleton />}>
+        {() => (
+          <>
+            <ListingNotice game={listing.game} offer={offer} gameOnSale={isOnSale(listing.game, now)} />
+            <ListingMap listing={listing} />
+            {offer.price && (
+              <>
+                <Row>
+                  <Stack grow>
+                    <ListingBadges listing={listing} />
+                  </Stack>
+                  {forSale && <WatchButton listingId={listing.id} />}
+                </Row>
+                <QuantityCard
+                  listing={listing}
+                  quantities={offer.quantities}
+                  quantity={offer.price.quantity}
+                  onChange={(quantity) => navigation.setParams({ quantity })}
+                />
+                <PriceBill price={offer.price} />
+              </>
+            )}
+            <SellerCard seller={listing.seller} now={now} />
+            {forSale && (
+              <Notice tone="good" title="Payment protected">
+                We hold your money until the tickets are in your own account. If they never arrive, you get it
+                all back.
+              </Notice>
+            )}
+            {!offer.own && (
+              <Button
+                variant="link"
+                icon="flag-outline"
+                title="Report this listing"
+                onPress={() => navigation.navigate('Feedback', { screen: 'listing', listingId: listing.id })}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { countOf } from '@beehive-seats/core/wording';
+import { StyleSheet, View } from 'react-native';
+import { AllInPrice } from '../../../components/AllInPrice';
+import { Chip } from '../../../components/Chip';
+import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Row';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+
+/** The map's choice as a list, for screen readers and large fingers. Sections with seats come first. */
+export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
+  const listed = venue.sections.filter(({ id }) => prices?.[id]);
+  const others = venue.sections.filter(({ id }) => !prices?.[id]);
+  const zones = [...new Set(others.map(({ zone }) => zone))];
+
+  return (
+    <Sheet visible title="Choose a section" onClose={onClose}>
+      {listed.length > 0 && (
+        <View role="radiogroup" aria-label="Sections with seats">
+          {listed.map((section) => (
+            <ListRow
+              key={section.id}
+              role="radio"
+              aria-checked={section === selected}
+              icon={section === selected ? 'check-bold' : 'seat-outline'}
+              tone={section === selected ? 'accent' : 'secondary'}
+              title={`Section ${section.label}`}
+              subtitle={[countOf(prices[section.id].listingCount, 'listing'), section.zone]
+                .filter(Boolean)
+                .join(' · ')}
+              trailing={<AllInPrice {...prices[section.id].lowest} />}
+              divider
+              onPress={() => onSelect(section)}
+            />
+          ))}
+        </View>
+      )}
+      {zones.map((zone) => {
+        const heading = `${zone ?? 'Sections'}${prices ? ' · none listed' : ''}`;
+        return (
+          <Stack key={heading} gap="xs">
+            <SectionLabel>{heading}</SectionLabel>
+            <Row role="radiogroup" aria-label={heading} wrap style={styles.grid}>
+              {others
+                .filter((section) => section.zone === zone)
+                .map((section) => (
+                  <Chip
+                    key={section.id}
+                    role="radio"
+                    label={section.label}
+                    aria-label={`Section ${section.label}`}
+                    selected={section === selected}
+                    onPress={() => onSelect(section)}
+                    style={styles.cell}
+                  />
+                ))}
+            </Row>
+          </Stack>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: 0 },
+  cell: { minWidth: 62 },
+});
