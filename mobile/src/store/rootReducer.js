@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { alertsSlice } from '../features/alerts/alertsSlice';
 import { sessionEnded, sessionSlice } from '../features/auth/sessionSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
@@ -11,6 +12,7 @@ const slices = combineSlices(
   connectionSlice,
   // A feature's slice belongs to whoever is signed in, and starts over when they sign out.
   sessionSlice,
+  alertsSlice,
 );
 
 const withoutFeatures = ({ api, clock, connection }) => ({ api, clock, connection });

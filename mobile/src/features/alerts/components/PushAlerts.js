@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useServices } from '../../../services/ServicesContext';
+import { useIsOffline } from '../../../store/useIsOffline';
+import { useLiveNotifications } from '../../../store/useLive';
+import { useGate } from '../../auth/useGate';
+import { useMe } from '../../auth/useMe';
+import { registerForPush, selectPushStatus } from '../alertsSlice';
+import { openTappedAlert } from '../openAlert';
+
+/** Registers this phone for alerts, shows them and opens the tapped ones. Mount it once navigation is ready. */
+export function PushAlerts() {
+  const { push } = useServices();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const gate = useGate();
+  const me = useMe();
+  const offline = useIsOffline();
+  const shouldRegister = useSelector(selectPushStatus) === 'unregistered' && me !== null && !offline;
+
+  useEffect(() => {
+    if (shouldRegister) dispatch(registerForPush(push));
+  }, [shouldRegister, dispatch, push]);
+
+  useLiveNotifications((alert) => {
+    if (alert.push) push.show(alert);
+  });
+
+  useEffect(
+    () =>
+      push.onNotification(async (alert) => {
+        if (await gate('signIn')) openTappedAlert(navigation, alert);
+      }),
+    [push, gate, navigation],
+  );
+
+  return null;
+}

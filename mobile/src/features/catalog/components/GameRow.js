@@ -1,0 +1,49 @@
+import { isOnSale } from '@beehive-seats/core/games';
+import { countOf } from '@beehive-seats/core/wording';
+import { useNavigation } from '@react-navigation/native';
+import { AllInPrice } from '../../../components/AllInPrice';
+import { Card } from '../../../components/Card';
+import { GameSummary } from '../../../components/GameSummary';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useNow } from '../../../store/useNow';
+import { makeStyles } from '../../../theme';
+import { WatchButton } from '../../watches/components/WatchButton';
+
+function describeSupply(game, now) {
+  if (!isOnSale(game, now)) return 'Not on sale right now';
+  return game.listingCount > 0 ? countOf(game.listingCount, 'listing') : 'No seats yet';
+}
+
+export function GameRow({ game }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const now = useNow();
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('Game', { gameId: game.id })} style={styles.summary}>
+        <GameSummary
+          game={game}
+          title={`vs ${game.opponent}`}
+          trailing={game.lowest && <AllInPrice {...game.lowest} from />}
+        >
+          <Text variant="caption" tone="secondary">
+            {describeSupply(game, now)}
+          </Text>
+        </GameSummary>
+      </Touchable>
+      {!game.lowest && <WatchButton gameId={game.id} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+    marginBottom: 10,
+  },
+  summary: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
+}));

@@ -1,0 +1,32 @@
+export const linking = {
+  prefixes: ['beehiveseats://'],
+  config: {
+    // A linked screen opens above the tabs, so its back arrow always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Sell: 'sell', Activity: 'activity', Account: 'account' } },
+      Team: 'teams/:teamId',
+      Game: 'games/:gameId',
+      Listing: { path: 'listings/:listingId', parse: { quantity: Number } },
+      Checkout: { path: 'listings/:listingId/checkout/:quantity', parse: { quantity: Number } },
+      ListMore: 'listings/:listingId/more-games',
+      Order: 'orders/:orderId',
+      Earnings: 'earnings',
+      Watching: 'watching',
+      Alerts: 'alerts',
+      Feedback: 'feedback/:screen',
+      HowItWorks: 'how-it-works',
+      EditName: 'account/name',
+      ChangePassword: 'account/password',
+      Devices: 'account/devices',
+      AlertSettings: 'account/alerts',
+      SeasonSeats: 'account/season-seats',
+      VerifySeats: 'account/season-seats/verify',
+      DeleteAccount: 'account/delete',
+      PhoneVerify: 'account/phone',
+      Bank: 'account/bank',
+      SignIn: 'sign-in',
+      ResetPassword: 'reset-password',
+    },
+  },
+};
