@@ -1,0 +1,42 @@
+@font-face {
+  font-family: Outfit-Regular;
+  src: url('../../mobile/assets/fonts/Outfit-Regular.ttf');
+}
+
+@font-face {
+  font-family: Outfit-Medium;
+  src: url('../../mobile/assets/fonts/Outfit-Medium.ttf');
+}
+
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: url('../../mobile/assets/fonts/Outfit-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Outfit-Bold;
+  src: url('../../mobile/assets/fonts/Outfit-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}

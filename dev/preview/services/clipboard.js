@@ -1,0 +1,1 @@
+export const clipboard = { copy: (text) => navigator.clipboard.writeText(text) };
