@@ -31,6 +31,7 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -52,3 +53,6 @@ CREATE TABLE season_verifications (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX season_verifications_by_user ON season_verifications (user_id);
+CREATE INDEX season_verifications_by_photo ON season_verifications (photo_id);
+CREATE UNIQUE INDEX seats_verified_once ON season_verifications (user_id, team_id, section_label, "row")
+  WHERE status <> 'rejected';

@@ -1,8 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod';
+import { SECOND } from '../time.js';
 import { email, id, line, paragraph, row, sectionLabel, slug } from './fields.js';
 
 export const CODE_LENGTH = 6;
+export const CODE_RESEND_WAIT = 30 * SECOND;
 
 const displayName = line(60, 'Enter your name.');
 const ENTER_PASSWORD = 'Enter your password.';

@@ -1,0 +1,1 @@
+export const photoUrl = (id) => `/api/photos/${id}`;
