@@ -1,3 +1,4 @@
+import { formatAllIn } from '@beehive-seats/core/money';
 import { countOf } from '@beehive-seats/core/wording';
 import { StyleSheet, View } from 'react-native';
 import { AllInPrice } from '../../../components/AllInPrice';
@@ -7,6 +8,25 @@ import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
+
+function ListedSection({ section, listingCount, lowest, selected, onPress }) {
+  const title = `Section ${section.label}`;
+  const subtitle = [countOf(listingCount, 'listing'), section.zone].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={selected}
+      aria-label={`${title}, ${subtitle}, from ${formatAllIn(lowest)}`}
+      icon={selected ? 'check-bold' : undefined}
+      tone="accent"
+      title={title}
+      subtitle={subtitle}
+      trailing={<AllInPrice {...lowest} from={listingCount > 1} />}
+      divider
+      onPress={onPress}
+    />
+  );
+}
 
 /** The map's choice as a list, for screen readers and large fingers. Sections with seats come first. */
 export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
@@ -19,18 +39,11 @@ export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
       {listed.length > 0 && (
         <View role="radiogroup" aria-label="Sections with seats">
           {listed.map((section) => (
-            <ListRow
+            <ListedSection
               key={section.id}
-              role="radio"
-              aria-checked={section === selected}
-              icon={section === selected ? 'check-bold' : 'seat-outline'}
-              tone={section === selected ? 'accent' : 'secondary'}
-              title={`Section ${section.label}`}
-              subtitle={[countOf(prices[section.id].listingCount, 'listing'), section.zone]
-                .filter(Boolean)
-                .join(' · ')}
-              trailing={<AllInPrice {...prices[section.id].lowest} />}
-              divider
+              section={section}
+              {...prices[section.id]}
+              selected={section === selected}
               onPress={() => onSelect(section)}
             />
           ))}
