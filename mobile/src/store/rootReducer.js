@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { alertsSlice } from '../features/alerts/alertsSlice';
 import { sessionEnded, sessionSlice } from '../features/auth/sessionSlice';
+import { checkoutSlice } from '../features/checkout/checkoutSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
 import { cacheReducer } from './offlineCache';
@@ -13,6 +14,7 @@ const slices = combineSlices(
   // A feature's slice belongs to whoever is signed in, and starts over when they sign out.
   sessionSlice,
   alertsSlice,
+  checkoutSlice,
 );
 
 const withoutFeatures = ({ api, clock, connection }) => ({ api, clock, connection });

@@ -1,0 +1,37 @@
+import { Switch } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
+import { useToast } from '../../../components/ToastProvider';
+import { useIsOffline } from '../../../store/useIsOffline';
+import { useTheme } from '../../../theme';
+import { useUpdateMeMutation } from '../../auth/authApi';
+
+export function AlertToggle({ alerts, name, ...row }) {
+  const { colors } = useTheme();
+  const offline = useIsOffline();
+  const toast = useToast();
+  const [updateMe, { isLoading, originalArgs }] = useUpdateMeMutation();
+  const on = (isLoading ? originalArgs.alerts : alerts)[name];
+
+  async function toggle() {
+    const { error } = await updateMe({ alerts: { [name]: !on } });
+    if (error) toast(error.message, { tone: 'danger' });
+  }
+
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={on}
+          onValueChange={toggle}
+          disabled={offline}
+          trackColor={{ false: colors.textSecondary, true: colors.accent }}
+          thumbColor={colors.onTeam}
+          activeThumbColor={colors.onTeam}
+          hitSlop={12}
+        />
+      }
+    />
+  );
+}

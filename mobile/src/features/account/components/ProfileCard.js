@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Honeycomb } from '../../../components/Honeycomb';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { makeStyles, withAlpha } from '../../../theme';
+
+export function ProfileCard({ user }) {
+  const styles = useStyles();
+  const figures = { 'Fulfilled sales': user.fulfilledSalesCount, 'Fee credits': user.feeCreditCount };
+  return (
+    <Stack gap="lg" style={styles.card}>
+      <Honeycomb opacity={0.6} />
+      <View>
+        <Text variant="title" tone="onAccent">
+          {user.displayName}
+        </Text>
+        <Text tone="onAccent" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
+      </View>
+      <Row gap="md" align="stretch">
+        {Object.entries(figures).map(([label, count]) => (
+          <View key={label} accessible style={styles.figure}>
+            <Text variant="small" weight="medium" tone="onAccent">
+              {label}
+            </Text>
+            <Text variant="heading" tone="onAccent">
+              {count}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, radius }) => ({
+  card: {
+    overflow: 'hidden',
+    padding: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.accent,
+  },
+  figure: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.inset,
+    backgroundColor: withAlpha(colors.onAccent, 0.08),
+  },
+}));
