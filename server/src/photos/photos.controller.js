@@ -4,7 +4,7 @@ import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/params.js';
 import { Limits } from '../limits/limits.service.js';
 import { Photos } from './photos.service.js';
-import { receivePhoto } from './upload.js';
+import { withUploadedPhoto } from './upload.js';
 
 const FORM = {
   type: 'object',
@@ -26,7 +26,7 @@ export class PhotosController {
   @Bind(Viewer(), Req())
   async upload(viewer, request) {
     await this.limits.count('photoUploads', viewer.id);
-    return this.photos.add(viewer.id, await receivePhoto(request));
+    return withUploadedPhoto(request, (path) => this.photos.add(viewer.id, path));
   }
 
   @Get(':id')

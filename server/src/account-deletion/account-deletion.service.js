@@ -1,0 +1,31 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Sessions } from '../accounts/sessions.service.js';
+import { Listings } from '../listings/listings.service.js';
+import { Database } from '../platform/database.service.js';
+import { CLOCK } from '../platform/tokens.js';
+import { erasePersonalData } from './erase.js';
+import { requireNothingOpen } from './open-business.js';
+
+@Injectable()
+@Dependencies(Database, Listings, Sessions, CLOCK)
+export class AccountDeletion {
+  constructor(database, listings, sessions, clock) {
+    this.database = database;
+    this.listings = listings;
+    this.sessions = sessions;
+    this.clock = clock;
+  }
+
+  delete(userId) {
+    return this.database.transaction(async (tx) => {
+      // A checkout locks its listing and then its buyer, so with both held no order can appear behind the check.
+      await tx.rows('SELECT FROM listings WHERE seller_id = $1 ORDER BY id FOR NO KEY UPDATE', [userId]);
+      await tx.rows('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+      await this.listings.removeAllOf(tx, userId);
+      await requireNothingOpen(tx, userId);
+
+      await this.sessions.endAll(tx, userId);
+      await erasePersonalData(tx, userId, this.clock.now());
+    });
+  }
+}
