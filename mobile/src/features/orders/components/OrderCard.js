@@ -1,0 +1,49 @@
+import { formatMoney } from '@beehive-seats/core/money';
+import { countOf, formatSeats } from '@beehive-seats/core/wording';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { GameSummary } from '../../../components/GameSummary';
+import { Icon } from '../../../components/Icon';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { statusPill } from '../wording/statusPill';
+
+function Deal({ order: { role, cancelReason, quantity, totalCents, sellerAmountCents } }) {
+  const [verb, noun, cents] =
+    role === 'buyer' ? ['Bought', 'Purchase', totalCents] : ['Sold', 'Sale', sellerAmountCents];
+  return (
+    <Text variant="caption" tone="secondary">
+      {cancelReason ? `${noun} of ${countOf(quantity, 'ticket')}` : `${verb} ${quantity} · `}
+      {!cancelReason && <Text variant="strong">{formatMoney(cents)}</Text>}
+    </Text>
+  );
+}
+
+export function OrderCard({ order, style }) {
+  const navigation = useNavigation();
+  const pill = statusPill(order);
+
+  return (
+    <Card
+      stripe={pill.tone}
+      onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      style={style}
+    >
+      <Stack>
+        <GameSummary game={order.game} trailing={<Icon name="chevron-right" size={22} tone="secondary" />}>
+          <Text variant="caption" tone="secondary">
+            {formatSeats(order)}
+          </Text>
+        </GameSummary>
+        <Divider />
+        <Row justify="space-between" wrap>
+          <Pill {...pill} />
+          <Deal order={order} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
