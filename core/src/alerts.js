@@ -17,6 +17,7 @@ export const ALERT_TOGGLES = {
   game_changed: null,
   listing_removed: null,
   verification: null,
+  standing: null,
 };
 
 export const wantsPush = (alerts, type) => alerts[ALERT_TOGGLES[type]] ?? true;
