@@ -10,6 +10,7 @@ import { useLiveGame } from '../../../store/useLive';
 import { useNow } from '../../../store/useNow';
 import { useMe } from '../../auth/useMe';
 import { useGetConfigQuery } from '../../catalog/catalogApi';
+import { OrderBill } from '../../checkout/components/OrderBill';
 import { WatchButton } from '../../watches/components/WatchButton';
 import { useGetListingQuery } from '../browseApi';
 import { BrowseSkeleton } from '../components/BrowseSkeleton';
@@ -17,7 +18,6 @@ import { BuyBar } from '../components/BuyBar';
 import { ListingBadges } from '../components/ListingBadges';
 import { ListingMap } from '../components/ListingMap';
 import { ListingNotice } from '../components/ListingNotice';
-import { PriceBill } from '../components/PriceBill';
 import { QuantityCard } from '../components/QuantityCard';
 import { SellerCard } from '../components/SellerCard';
 import { offerOf } from '../offer';
@@ -63,7 +63,7 @@ export function ListingScreen({ navigation, route }) {
                   quantity={offer.price.quantity}
                   onChange={(quantity) => navigation.setParams({ quantity })}
                 />
-                <PriceBill price={offer.price} />
+                <OrderBill price={offer.price} />
               </>
             )}
             <SellerCard seller={listing.seller} now={now} />

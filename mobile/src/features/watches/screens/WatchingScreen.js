@@ -2,7 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useGate } from '../../auth/useGate';
+import { SignInPrompt } from '../../auth/components/SignInPrompt';
 import { useMe } from '../../auth/useMe';
 import { WatchCard } from '../components/WatchCard';
 import { useGetWatchesQuery } from '../watchesApi';
@@ -11,18 +11,12 @@ const PITCH = 'Watch a game, a section or a listing, and we’ll alert you when 
 
 export function WatchingScreen({ navigation }) {
   const me = useMe();
-  const gate = useGate();
   const query = useGetWatchesQuery(undefined, { skip: !me });
 
   if (!me) {
     return (
       <Screen title="Watching">
-        <EmptyState
-          icon="bell-outline"
-          title="Sign in to watch seats"
-          message={PITCH}
-          action={{ title: 'Sign in', onPress: () => gate('signIn') }}
-        />
+        <SignInPrompt icon="bell-outline" title="Sign in to watch seats" message={PITCH} />
       </Screen>
     );
   }
