@@ -46,7 +46,7 @@ export function createDataLayer({ apiUrl, tokenStore }) {
   /** Calls `onReady` once the saved state and session are back, and returns a function that stops it all. */
   function start(onReady) {
     const stopRefreshing = keepFresh({ store, live, apiUrl });
-    rehydrated.then(() => store.dispatch(restoreSession())).then(onReady);
+    rehydrated.then(() => store.dispatch(restoreSession())).finally(onReady);
     return () => {
       stopRefreshing();
       live.close();

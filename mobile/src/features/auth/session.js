@@ -13,7 +13,8 @@ function identifyAs(token, { client, live }) {
 export const startSession =
   ({ token, user }) =>
   async (dispatch, getState, extra) => {
-    await extra.tokenStore.save(token);
+    // If the keystore refuses, the session still lasts until the app is closed.
+    await extra.tokenStore.save(token).catch(() => {});
     identifyAs(token, extra);
     dispatch(sessionStarted(user));
     dispatch(api.util.invalidateTags(ALL_TAGS));

@@ -1,5 +1,6 @@
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Row';
 import { useToast } from '../../../components/ToastProvider';
 import { useIsOffline } from '../../../store/useIsOffline';
 import { useTheme } from '../../../theme';
@@ -18,20 +19,22 @@ export function AlertToggle({ alerts, name, ...row }) {
   }
 
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={on}
-          onValueChange={toggle}
-          disabled={offline}
-          trackColor={{ false: colors.textSecondary, true: colors.accent }}
-          thumbColor={colors.onTeam}
-          activeThumbColor={colors.onTeam}
-          hitSlop={12}
-        />
-      }
-    />
+    <Row gap="md">
+      <Pressable accessible={false} tabIndex={-1} disabled={offline} onPress={toggle} style={styles.words}>
+        <ListRow {...row} />
+      </Pressable>
+      <Switch
+        aria-label={row.title}
+        value={on}
+        onValueChange={toggle}
+        disabled={offline}
+        trackColor={{ false: colors.textSecondary, true: colors.accent }}
+        thumbColor={colors.onTeam}
+        activeThumbColor={colors.onTeam}
+        hitSlop={12}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -8,9 +8,15 @@ import { formatPhone } from '../../auth/formatPhone';
 import { Menu } from './Menu';
 import { ProfileCard } from './ProfileCard';
 
+const BANK_PROBLEMS = {
+  pending: { tone: 'warning', label: 'Pending' },
+  none: { tone: 'danger', label: 'Fix' },
+};
+
 export function MemberSections({ user }) {
   const navigation = useNavigation();
   const open = (route) => () => navigation.navigate(route);
+  const bankProblem = user.bankLabel && BANK_PROBLEMS[user.payoutStatus];
 
   return (
     <>
@@ -38,9 +44,7 @@ export function MemberSections({ user }) {
           icon="bank-outline"
           title="Payout bank"
           subtitle={user.bankLabel ?? 'Add one to get paid'}
-          trailing={
-            user.bankLabel && user.payoutStatus !== 'active' && <Pill tone="warning" label="Pending" />
-          }
+          trailing={bankProblem && <Pill {...bankProblem} />}
           onPress={open('Bank')}
         />
         <ListRow

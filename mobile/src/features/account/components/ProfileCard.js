@@ -10,7 +10,9 @@ export function ProfileCard({ user }) {
   const figures = { 'Fulfilled sales': user.fulfilledSalesCount, 'Fee credits': user.feeCreditCount };
   return (
     <Stack gap="lg" style={styles.card}>
-      <Honeycomb opacity={0.6} />
+      <View style={styles.corner}>
+        <Honeycomb opacity={0.5} />
+      </View>
       <View>
         <Text variant="title" tone="onAccent">
           {user.displayName}
@@ -42,6 +44,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },
+  corner: { position: 'absolute', top: 0, right: 0, width: 200, height: 110 },
   figure: {
     flex: 1,
     paddingHorizontal: spacing.md,

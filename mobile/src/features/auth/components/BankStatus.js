@@ -23,6 +23,19 @@ export function BankStatus({ user, checkAgain }) {
     );
   }
 
+  if (user.payoutStatus === 'none') {
+    return (
+      <>
+        <Intro icon="bank-off-outline" tone="danger" title={user.bankLabel}>
+          This account can’t receive your payouts.
+        </Intro>
+        <Notice tone="good" title="Your money is safe">
+          Change your bank, and everything we owe you goes out in full.
+        </Notice>
+      </>
+    );
+  }
+
   return (
     <>
       <Intro icon="bank-outline" tone="warning" title={user.bankLabel}>

@@ -13,7 +13,10 @@ export function CodeInput({ control, onFilled }) {
   const { field, fieldState } = useController({ control, name: 'code' });
 
   function change(text) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, '');
+    // Typing on after a whole code, as after a wrong one, starts a new code.
+    const startsOver = field.value.length === CODE_LENGTH && digits.length > CODE_LENGTH;
+    const code = digits.slice(startsOver ? CODE_LENGTH : 0).slice(0, CODE_LENGTH);
     if (code === field.value) return;
     field.onChange(code);
     if (code.length === CODE_LENGTH) onFilled();

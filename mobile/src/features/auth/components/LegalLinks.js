@@ -1,12 +1,13 @@
-import { Linking } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useOpenLink } from '../../../utils/useOpenLink';
 import { useGetConfigQuery } from '../../catalog/catalogApi';
 
 export function LegalLinks() {
   const { data: config } = useGetConfigQuery();
+  const openLink = useOpenLink();
   const links = [
     { title: 'Terms of use', url: config?.termsUrl },
     { title: 'Privacy policy', url: config?.privacyUrl },
@@ -20,7 +21,7 @@ export function LegalLinks() {
       </Text>
       <Row justify="center" wrap>
         {links.map(({ title, url }) => (
-          <Button key={title} role="link" variant="link" title={title} onPress={() => Linking.openURL(url)} />
+          <Button key={title} role="link" variant="link" title={title} onPress={() => openLink(url)} />
         ))}
       </Row>
     </Stack>

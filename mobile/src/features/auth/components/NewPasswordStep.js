@@ -1,13 +1,13 @@
-import { passwordReset } from '@beehive-seats/core/schemas/accounts';
+import { CODE_RESEND_WAIT, passwordReset } from '@beehive-seats/core/schemas/accounts';
 import { after, SECOND } from '@beehive-seats/core/time';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../components/ToastProvider';
 import { useNow } from '../../../store/useNow';
 import { useCloseScreen } from '../../../utils/useCloseScreen';
+import { useOpenLink } from '../../../utils/useOpenLink';
 import { useSubmitForm } from '../../../utils/useSubmitForm';
 import { useGetConfigQuery } from '../../catalog/catalogApi';
 import { useResetPasswordMutation } from '../authApi';
@@ -17,7 +17,6 @@ import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';
 import { ResendButton } from './ResendButton';
 
-const RESEND_AFTER = 30 * SECOND;
 // This screen, and the one below it that asked for the forgotten password.
 const SCREENS_TO_CLOSE = 2;
 
@@ -25,6 +24,7 @@ export function NewPasswordStep({ email, onResend, onBack }) {
   const dispatch = useDispatch();
   const close = useCloseScreen();
   const toast = useToast();
+  const openLink = useOpenLink();
   const now = useNow(SECOND);
   const [sentAt, setSentAt] = useState(now);
   const supportUrl = useGetConfigQuery().data?.supportUrl;
@@ -50,14 +50,11 @@ export function NewPasswordStep({ email, onResend, onBack }) {
       <PasswordField control={form.control} isNew label="New password" onSubmitEditing={form.submit} />
       <ResendButton
         form={form}
-        resendAt={after(sentAt, RESEND_AFTER)}
+        resendAt={after(sentAt, CODE_RESEND_WAIT)}
         onResend={() => onResend().then(() => setSentAt(now))}
       />
       {supportUrl ? (
-        <Notice
-          title="No text?"
-          action={{ title: 'Contact support', onPress: () => Linking.openURL(supportUrl) }}
-        >
+        <Notice title="No text?" action={{ title: 'Contact support', onPress: () => openLink(supportUrl) }}>
           If you never verified a phone, or no longer have it, get in touch.
         </Notice>
       ) : null}
