@@ -1,17 +1,20 @@
 import { formatGameClock, gameTitle } from '@beehive-seats/core/games';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateTile } from './DateTile';
 import { Row } from './Row';
 import { Text } from './Text';
 
 const CALLED_OFF = { postponed: 'Postponed', cancelled: 'Game canceled' };
+// With less room than this, as with large text, the trailing part drops below the words.
+const MIN_WORDS_WIDTH = 84;
 
 export function GameSummary({ game, title = gameTitle(game), detail, trailing, style, children }) {
+  const { fontScale } = useWindowDimensions();
   const calledOff = CALLED_OFF[game.status];
   return (
-    <Row gap="md" style={style}>
+    <Row gap="md" justify="flex-end" wrap style={style}>
       <DateTile date={game.startsAt} />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
         <Text variant="strong" weight="bold">
           {title}
         </Text>
@@ -31,5 +34,5 @@ export function GameSummary({ game, title = gameTitle(game), detail, trailing, s
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 1 },
+  words: { flexGrow: 1, gap: 1 },
 });

@@ -21,13 +21,17 @@ import { ListMoreScreen } from '../features/selling/screens/ListMoreScreen';
 import { FeedbackScreen } from '../features/support/screens/FeedbackScreen';
 import { HowItWorksScreen } from '../features/support/screens/HowItWorksScreen';
 import { WatchingScreen } from '../features/watches/screens/WatchingScreen';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="Game" component={GameScreen} />

@@ -27,6 +27,7 @@ const BADGES = {
   game_changed: { icon: 'calendar-clock', tone: 'warning' },
   listing_removed: { icon: 'tag-off', tone: 'danger' },
   verification: { icon: 'check-decagram', tone: 'info' },
+  standing: { icon: 'account-alert', tone: 'warning' },
 };
 
 export function AlertRow({ alert, isNew }) {

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../../services/ServicesContext';
 import { useIsOffline } from '../../../store/useIsOffline';
 import { useLiveNotifications } from '../../../store/useLive';
-import { useGate } from '../../auth/useGate';
 import { useMe } from '../../auth/useMe';
 import { registerForPush, selectPushStatus } from '../alertsSlice';
 import { openTappedAlert } from '../openAlert';
@@ -13,8 +11,6 @@ import { openTappedAlert } from '../openAlert';
 export function PushAlerts() {
   const { push } = useServices();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const gate = useGate();
   const me = useMe();
   const offline = useIsOffline();
   const shouldRegister = useSelector(selectPushStatus) === 'unregistered' && me !== null && !offline;
@@ -27,13 +23,7 @@ export function PushAlerts() {
     if (alert.push) push.show(alert);
   });
 
-  useEffect(
-    () =>
-      push.onNotification(async (alert) => {
-        if (await gate('signIn')) openTappedAlert(navigation, alert);
-      }),
-    [push, gate, navigation],
-  );
+  useEffect(() => push.onNotification(openTappedAlert), [push]);
 
   return null;
 }

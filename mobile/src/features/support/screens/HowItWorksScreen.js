@@ -1,3 +1,29 @@
+import { IndependenceNote } from '../../../components/IndependenceNote';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SkeletonCards } from '../../../components/SkeletonCards';
+import { Stack } from '../../../components/Stack';
+import { useGetConfigQuery } from '../../catalog/catalogApi';
+import { Fees } from '../components/Fees';
+import { HelpLinks } from '../components/HelpLinks';
+import { TopicCard } from '../components/TopicCard';
+import { DEADLINES, PROTECTION } from '../topics';
 
-export const HowItWorksScreen = () => <Screen title="HowItWorks" />;
+export function HowItWorksScreen() {
+  const config = useGetConfigQuery();
+  return (
+    <Screen title="How it works">
+      <QueryState query={config} skeleton={<SkeletonCards heights={[180, 140, 260]} />}>
+        {({ serviceFeeCents, ...links }) => (
+          <Stack gap="xl">
+            <Fees serviceFeeCents={serviceFeeCents} />
+            <TopicCard heading="Payment protection" topics={PROTECTION} />
+            <TopicCard heading="Deadlines" topics={DEADLINES} />
+            <HelpLinks {...links} />
+            <IndependenceNote />
+          </Stack>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
