@@ -105,15 +105,13 @@ export class PaymentsSandbox {
   async operations({ cursor }) {
     const all = [...this.#store.operations.values()];
     const end = Number(cursor) + PAGE_SIZE;
-    const items = all
-      .slice(Number(cursor), end)
-      .map(({ key, reference, kind, status, amountCents }) => ({
-        key,
-        reference,
-        kind,
-        status,
-        amountCents,
-      }));
+    const items = all.slice(Number(cursor), end).map(({ key, reference, kind, status, amountCents }) => ({
+      key,
+      reference,
+      kind,
+      status,
+      amountCents,
+    }));
     return { items, nextCursor: end < all.length ? String(end) : null };
   }
 

@@ -8,6 +8,8 @@ import { addDevRoutes } from './dev-routes.js';
 import { DEV_ENVIRONMENT } from './environment.js';
 import { createRecorder } from './recorder.js';
 
+const SETTLE_LIMIT_MS = 120_000;
+
 /** The real server with stand-ins handed in, and the /dev routes beside its own. */
 export async function startDevServer({ environment, clock, payments, limitByAddress = false, ...services }) {
   const settings = { ...readSettings({ ...DEV_ENVIRONMENT, ...environment }), limitByAddress };
@@ -22,8 +24,9 @@ export async function startDevServer({ environment, clock, payments, limitByAddr
   /** Resolves once all the work that is due has run, and the work that it led to. */
   async function settle() {
     await tellBanksTheTime();
+    const signal = AbortSignal.timeout(SETTLE_LIMIT_MS);
     do {
-      while (await jobs.backlog()) await sleep(5);
+      while (await jobs.backlog()) await sleep(10, null, { signal });
     } while ((await sweeper.sweep()) || (await jobs.backlog()));
   }
 

@@ -1,3 +1,5 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@beehive-seats/core/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Logger, run } from 'graphile-worker';
@@ -12,7 +14,8 @@ const CONCURRENCY = 16;
 @Dependencies(Database, Sweeper, SETTINGS, LOGGER)
 export class Jobs {
   #tasks = {};
-  #runner;
+  #stop = new AbortController();
+  #working;
 
   constructor(database, sweeper, settings, logger) {
     this.database = database;
@@ -35,8 +38,26 @@ export class Jobs {
     return count;
   }
 
-  async onApplicationBootstrap() {
-    this.#runner = await run({
+  onApplicationBootstrap() {
+    this.#working = this.#keepWorking();
+  }
+
+  beforeApplicationShutdown() {
+    this.#stop.abort();
+    return this.#working;
+  }
+
+  // The runner shuts itself down for good when it loses the database while recording a job's end.
+  async #keepWorking() {
+    const { signal } = this.#stop;
+    while (!signal.aborted) {
+      await this.#work(signal).catch((error) => this.logger.error({ err: error }, 'The job runner stopped'));
+      await sleep(SECOND, null, { signal }).catch(() => {});
+    }
+  }
+
+  async #work(signal) {
+    const runner = await run({
       connectionString: this.settings.databaseUrl,
       maxPoolSize: 4,
       concurrency: CONCURRENCY,
@@ -48,10 +69,10 @@ export class Jobs {
         worker: { localQueue: { size: CONCURRENCY + 1 }, completeJobBatchDelay: 5, failJobBatchDelay: 5 },
       },
     });
-  }
-
-  beforeApplicationShutdown() {
-    return this.#runner.stop();
+    let stopped;
+    const listener = addAbortListener(signal, () => (stopped = runner.stop().catch(() => {})));
+    await runner.promise.finally(() => listener[Symbol.dispose]());
+    await stopped;
   }
 
   // The queue would wait four hours before it gave a killed server's jobs to another.

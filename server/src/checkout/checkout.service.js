@@ -1,0 +1,116 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { lockAccount, requireBuyer } from '../accounts/standing.js';
+import { User } from '../accounts/user.entity.js';
+import { ApiError, found } from '../http/api-error.js';
+import { OrderFlow } from '../orders/order-flow.service.js';
+import { Orders } from '../orders/orders.service.js';
+import { takeSeats } from '../orders/seat-stock.js';
+import { Provider } from '../payments/provider.service.js';
+import { Database } from '../platform/database.service.js';
+import { CLOCK } from '../platform/tokens.js';
+import { Attempts } from './attempts.service.js';
+import { agreeTerms, quoteOffer, readOffer } from './offer.js';
+import { newOrderCode } from './order-code.js';
+
+/** Records the attempt, authorizes the card, then takes the seats and writes the order. */
+@Injectable()
+@Dependencies(Database, Attempts, Provider, OrderFlow, Orders, CLOCK)
+export class Checkout {
+  constructor(database, attempts, provider, flow, orders, clock) {
+    this.database = database;
+    this.attempts = attempts;
+    this.provider = provider;
+    this.flow = flow;
+    this.orders = orders;
+    this.clock = clock;
+  }
+
+  async quote(viewer, listingId, quantity) {
+    const offer = await readOffer(this.database, listingId);
+    return quoteOffer(offer, viewer, quantity ?? offer.quantityAvailable, this.clock.now());
+  }
+
+  /** Safe to repeat under one key, at any point and on any server: every repeat ends the same way. */
+  async place(buyer, key, request) {
+    let attempt = await this.#begin(buyer, key, request);
+    if (attempt.status === 'open') attempt = await this.#pay(attempt, buyer.id, request);
+    if (attempt.status === 'placed') return this.orders.view(buyer, attempt.id);
+    const { status, code, message, details } = attempt.refusal;
+    throw new ApiError(status, code, message, details);
+  }
+
+  async outcome(buyer, key) {
+    const { id, status, refusal } = found(await this.attempts.find(buyer.id, key), 'checkout');
+    const error = refusal && { code: refusal.code, message: refusal.message };
+    return { status, orderId: status === 'placed' ? id : null, error };
+  }
+
+  async #begin(buyer, key, request) {
+    try {
+      requireBuyer(buyer);
+      agreeTerms(await readOffer(this.database, request.listingId), buyer, request, this.clock.now());
+    } catch (error) {
+      // The seats may be gone because this very request bought them the first time it was sent.
+      const earlier = await this.attempts.resume(buyer.id, key, request);
+      if (earlier) return earlier;
+      throw error;
+    }
+    return this.attempts.open(buyer.id, key, request);
+  }
+
+  async #pay(attempt, buyerId, request) {
+    const {
+      status,
+      reason,
+      ref: paymentRef,
+    } = await this.provider.move('authorize', {
+      key: attempt.id,
+      reference: attempt.id,
+      amountCents: attempt.totalCents,
+      cardToken: request.cardToken,
+    });
+    if (status === 'failed') {
+      return this.attempts.fail(attempt, { refusal: new ApiError(402, 'card_declined', reason) });
+    }
+
+    try {
+      const placed = await this.database.transaction(async (tx) => {
+        if (!(await this.attempts.markPlaced(tx, attempt))) return null;
+        await this.#writeOrder(tx, { id: attempt.id, buyerId, paymentRef }, request);
+        return { ...attempt, status: 'placed' };
+      });
+      return placed ?? this.attempts.fail(attempt, { paymentRef });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return this.attempts.fail(attempt, { refusal: error, paymentRef });
+    }
+  }
+
+  // The terms are agreed again under locks: the price, the seats or the credit may have gone meanwhile.
+  async #writeOrder(tx, payment, request) {
+    const offer = await readOffer(tx, request.listingId, { lock: true });
+    const buyer = await lockAccount(tx, payment.buyerId);
+    const now = this.clock.now();
+    requireBuyer(buyer);
+    const order = {
+      ...agreeTerms(offer, buyer, request, now),
+      ...payment,
+      code: newOrderCode(),
+      buyerTicketEmail: request.buyerTicketEmail,
+      listingId: offer.id,
+      sellerId: offer.sellerId,
+      sectionLabel: offer.sectionLabel,
+      row: offer.row,
+      gameId: offer.gameId,
+      gameRevision: offer.game.revision,
+      game: offer.game,
+    };
+
+    if (order.feeWaived) {
+      await tx.of(User).decrement({ id: buyer.id }, 'feeCreditCount', 1);
+      tx.announce('account', { userId: buyer.id });
+    }
+    await takeSeats(tx, offer, order);
+    await this.flow.step(tx, order, 'place', { now });
+  }
+}
