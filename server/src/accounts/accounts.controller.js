@@ -28,7 +28,7 @@ export class AccountsController {
   @Post('accounts')
   @Bind(Body({ schema: newAccount }), Ip(), Device())
   async create(account, address, device) {
-    await this.limits.count('signUpsFromAddress', address);
+    await this.limits.countAddress('signUpsFromAddress', address);
     return this.accounts.create(account, device);
   }
 

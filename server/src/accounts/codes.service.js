@@ -14,7 +14,7 @@ import { Code } from './code.entity.js';
 import { hashSecret, matchesSecret } from './secrets.js';
 
 export const CODE_MINUTES = 10;
-const MOST_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 const LOCK = 15 * MINUTE;
 
 export const codeExpired = () =>
@@ -25,7 +25,7 @@ const lockCode = (tx, subject) =>
   tx.of(Code).findOne({ where: { subject }, lock: { mode: 'pessimistic_write' } });
 
 async function countWrongAttempt(tx, { subject, wrongAttempts }, now) {
-  const left = MOST_ATTEMPTS - wrongAttempts - 1;
+  const left = MAX_ATTEMPTS - wrongAttempts - 1;
   if (left === 0) {
     await tx.of(Code).update(subject, { wrongAttempts: 0, lockedUntil: after(now, LOCK) });
     return locked(LOCK);

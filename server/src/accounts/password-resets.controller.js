@@ -18,7 +18,7 @@ export class PasswordResetsController {
   @HttpCode(204)
   @Bind(Body({ schema: passwordResetRequest }), Ip())
   async request({ email }, address) {
-    await this.limits.count('resetsFromAddress', address);
+    await this.limits.countAddress('resetsFromAddress', address);
     await this.resets.request(email);
   }
 

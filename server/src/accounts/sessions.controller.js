@@ -21,7 +21,7 @@ export class SessionsController {
   @Post()
   @Bind(Body({ schema: credentials }), Ip(), Device())
   async signIn(given, address, device) {
-    await this.limits.count('signInsFromAddress', address);
+    await this.limits.countAddress('signInsFromAddress', address);
     return this.passwords.signIn(given, device);
   }
 

@@ -11,7 +11,7 @@ import { userView } from './user-view.js';
 
 const IDLE_LIFETIME = 60 * DAY;
 const ACTIVITY_STEP = MINUTE;
-const MOST_PER_USER = 50;
+const MAX_PER_USER = 50;
 
 const hashToken = (token) => hash('sha256', token);
 
@@ -27,7 +27,7 @@ const endExpired = (tx, now) =>
 const makeRoom = (tx, userId) =>
   endWhere(tx, 'id IN (SELECT id FROM sessions WHERE user_id = $1 ORDER BY last_used_at DESC OFFSET $2)', [
     userId,
-    MOST_PER_USER - 1,
+    MAX_PER_USER - 1,
   ]);
 
 @Injectable()

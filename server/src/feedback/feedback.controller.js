@@ -17,7 +17,7 @@ export class FeedbackController {
   @Bind(Viewer(), Ip(), Body({ schema: newFeedback }))
   async send(viewer, address, feedback) {
     if (viewer) await this.limits.count('feedbackFromAccount', viewer.id);
-    await this.limits.count('feedbackFromAddress', address);
+    await this.limits.countAddress('feedbackFromAddress', address);
     return this.box.add(viewer, feedback);
   }
 }

@@ -5,6 +5,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DataSource } from 'typeorm';
 import { CLOCK, SETTINGS } from '../platform/tokens.js';
 import { LIMITS } from './limits.js';
+import { networkOf } from './network.js';
 import { tryLater } from './try-later.js';
 
 /** Counts in PostgreSQL, so the limits hold across processes. It takes a connection: call it outside a transaction. */
@@ -31,8 +32,11 @@ export class Limits {
 
   /** Counts one use of the named limit by `subject`, or refuses with 429. */
   async count(name, subject) {
-    if (LIMITS[name].byAddress && !this.settings.limitByAddress) return;
     await this.#consume(name, subject);
+  }
+
+  async countAddress(name, address) {
+    if (this.settings.limitByAddress) await this.#consume(name, networkOf(address));
   }
 
   /** Runs `check` and counts it unless it gives true. It is counted first, so simultaneous guesses gain nothing. */

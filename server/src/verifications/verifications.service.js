@@ -9,7 +9,7 @@ import { Database } from '../platform/database.service.js';
 import { CLOCK } from '../platform/tokens.js';
 import { Verification } from './verification.entity.js';
 
-const MOST_PENDING = 10;
+const MAX_PENDING = 10;
 const ALREADY_SENT = {
   pending: 'We’re already reviewing those seats.',
   approved: 'Those seats are already verified.',
@@ -55,11 +55,11 @@ export class Verifications {
       const verifications = tx.of(Verification);
       const earlier = await verifications.findOneBy({ userId, ...seats, status: Not('rejected') });
       if (earlier) throw new ApiError(409, 'already_sent', ALREADY_SENT[earlier.status]);
-      if ((await verifications.countBy({ userId, status: 'pending' })) >= MOST_PENDING) {
+      if ((await verifications.countBy({ userId, status: 'pending' })) >= MAX_PENDING) {
         throw new ApiError(
           409,
           'too_many_pending',
-          `You have ${MOST_PENDING} in review. Send more once we’ve answered.`,
+          `You have ${MAX_PENDING} in review. Send more once we’ve answered.`,
         );
       }
 
