@@ -18,10 +18,9 @@ export class AccountDeletion {
 
   delete(userId) {
     return this.database.transaction(async (tx) => {
-      // A checkout locks its listing and then its buyer, so with both held no order can appear behind the check.
-      await tx.rows('SELECT FROM listings WHERE seller_id = $1 ORDER BY id FOR NO KEY UPDATE', [userId]);
-      await tx.rows('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+      // Like a checkout, this locks listings and then the user, so no order can appear behind the check.
       await this.listings.removeAllOf(tx, userId);
+      await tx.row('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
       await requireNothingOpen(tx, userId);
 
       await this.sessions.endAll(tx, userId);
