@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 import { launch } from './launch';
-import { keychainItems } from './nativeLibraries';
+import { keychainItems } from './phone';
 
 const { name, apiUrl, services } = launch();
 

@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
@@ -17,3 +17,11 @@ NativeModules.RNKeychainManager = {
 };
 NativeModules.ImagePicker = { launchImageLibrary: jest.fn() };
 NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
+
+/** Runs index.js and returns what it registers. */
+export function loadEntryPoint() {
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const [name, provideRoot] = register.mock.lastCall;
+  return { name, Root: provideRoot() };
+}
