@@ -1,5 +1,6 @@
 import { formatGameClock, gameTitle } from '@beehive-seats/core/games';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsNarrow } from '../theme';
 import { DateTile } from './DateTile';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -10,6 +11,7 @@ const MIN_WORDS_WIDTH = 84;
 
 export function GameSummary({ game, title = gameTitle(game), detail, trailing, style, children }) {
   const { fontScale } = useWindowDimensions();
+  const separator = useIsNarrow() && trailing ? '\n' : ' · ';
   const calledOff = CALLED_OFF[game.status];
   return (
     <Row gap="md" justify="flex-end" wrap style={style}>
@@ -24,7 +26,7 @@ export function GameSummary({ game, title = gameTitle(game), detail, trailing, s
           </Text>
         )}
         <Text variant="caption" tone="secondary">
-          {detail ?? (calledOff ? game.venueName : `${formatGameClock(game)} · ${game.venueName}`)}
+          {detail ?? (calledOff ? game.venueName : formatGameClock(game) + separator + game.venueName)}
         </Text>
         {children}
       </View>

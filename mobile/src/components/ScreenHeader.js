@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme';
+import { makeStyles, useIsNarrow } from '../theme';
 import { BackButton } from './BackButton';
 import { FeedbackButton } from './FeedbackButton';
 import { Row } from './Row';
@@ -10,6 +10,8 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const large = variant === 'tab' && !onBack;
+  const besideLogo = useIsNarrow() ? 'heading' : 'title';
+  const largeVariant = leading ? besideLogo : 'display';
   const align = large ? 'left' : 'center';
   return (
     <Row style={[styles.header, !large && styles.ruled, { marginTop: insets.top }]}>
@@ -18,11 +20,10 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
         {title ? (
           <Text
             role="heading"
-            variant={large ? 'title' : 'heading'}
+            variant={large ? largeVariant : 'heading'}
             align={align}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
-            style={large && !leading && styles.largeTitle}
           >
             {title}
           </Text>
@@ -39,9 +40,8 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, type }) => ({
+const useStyles = makeStyles(({ colors, spacing }) => ({
   header: { paddingHorizontal: spacing.gutter, paddingVertical: 10 },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
   titles: { flex: 1 },
-  largeTitle: type.display,
 }));

@@ -1,4 +1,5 @@
 import { isOnSale } from '@beehive-seats/core/games';
+import { formatDay } from '@beehive-seats/core/time';
 import { countOf } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { AllInPrice } from '../../../components/AllInPrice';
@@ -32,7 +33,9 @@ export function GameRow({ game }) {
           </Text>
         </GameSummary>
       </Touchable>
-      {!game.lowest && <WatchButton gameId={game.id} />}
+      {!game.lowest && (
+        <WatchButton gameId={game.id} aria-label={`Watch ${game.opponent}, ${formatDay(game.startsAt)}`} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { formatDay } from '@beehive-seats/core/time';
+import { formatGameStart } from '@beehive-seats/core/games';
 import { countOf } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -31,7 +31,10 @@ export function TeamTile({ team, style }) {
       </View>
       <View style={styles.facts}>
         <Text variant="small" tone="secondary" numberOfLines={1}>
-          {nextGame ? `Next: ${formatDay(nextGame.startsAt, now)}` : team.venueName}
+          {nextGame ? formatGameStart(nextGame, now) : 'Next season'}
+        </Text>
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {nextGame ? `vs ${nextGame.opponent}` : team.venueName}
         </Text>
         <Text variant="caption" weight="semiBold" numberOfLines={1}>
           {describeSupply(team)}

@@ -4,8 +4,10 @@ import { IndependenceNote } from '../../../components/IndependenceNote';
 import { Logo } from '../../../components/Logo';
 import { Screen } from '../../../components/Screen';
 import { AlertsBell } from '../../alerts/components/AlertsBell';
+import { UnfinishedCheckout } from '../../checkout/components/UnfinishedCheckout';
 import { useGetTeamsQuery } from '../catalogApi';
 import { HomeHeading } from '../components/HomeHeading';
+import { MyUpcoming } from '../components/MyUpcoming';
 import { PromiseCard } from '../components/PromiseCard';
 import { TeamGrid } from '../components/TeamGrid';
 import { useRefreshOnReturn } from '../useRefreshOnReturn';
@@ -25,7 +27,8 @@ export function HomeScreen() {
       scrollRef={scrollRef}
       onRefresh={teams.refetch}
     >
-      <PromiseCard />
+      <UnfinishedCheckout />
+      <MyUpcoming fallback={<PromiseCard />} />
       <HomeHeading icon="stadium-variant">Pick your team</HomeHeading>
       <TeamGrid teams={teams} />
       <IndependenceNote />
