@@ -33,9 +33,13 @@ export async function renderApp({ user, route, now = NOW, ...overrides } = {}) {
   io.mockReturnValue(socket);
 
   const settle = (action) => act(async () => void action());
-  const latestListener = (subscribe) => subscribe.mock.lastCall[0];
+  const lastArgument = (spy) => spy.mock.lastCall[0];
   const reportReachability = () =>
-    settle(() => latestListener(NetInfo.addEventListener)({ isInternetReachable: server.reachable }));
+    settle(() =>
+      server.reachable
+        ? lastArgument(NetInfo.configure).reachabilityTest({ ok: true })
+        : lastArgument(NetInfo.addEventListener)({ isInternetReachable: false }),
+    );
 
   async function launch() {
     render(<App apiUrl={API_URL} services={services} />);
@@ -56,8 +60,7 @@ export async function renderApp({ user, route, now = NOW, ...overrides } = {}) {
           : navigationRef.navigate('Tabs', { screen: name, params }, { pop: true }),
       ),
     emit: (event, data) => settle(() => socket.receive(event, data)),
-    tapNotification: (notification) =>
-      settle(() => latestListener(services.push.onNotification)(notification)),
+    tapNotification: (notification) => settle(() => lastArgument(services.push.onNotification)(notification)),
     async postHostedMessage(message) {
       const page = await screen.findByTestId('hosted-page');
       await settle(() => page.props.onMessage(message));

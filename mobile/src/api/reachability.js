@@ -7,13 +7,17 @@ export function watchReachability(apiUrl, onChange) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/api/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      onChange(response.ok);
+      return response.ok;
+    },
     reachabilityShortTimeout: 3 * SECOND,
     reachabilityRequestTimeout: REQUEST_TIMEOUT,
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === 'boolean') onChange(isInternetReachable);
+    // Android says true for the internet at large, so only the probe above may say that we are back.
+    if (isInternetReachable === false) onChange(false);
   });
 }
 

@@ -34,6 +34,13 @@ test('reachability is judged by our own server, from before the first probe', as
   );
 });
 
+test('a phone that has internet is still offline while our server is away', async () => {
+  const app = await renderApp();
+  await app.setOffline(true);
+  await act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isInternetReachable: true }));
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
 test('listings already seen outlast an invalidation and two restarts offline, then refresh', async () => {
   const app = await openGame();
   await press('Back');

@@ -3,6 +3,7 @@ import { api } from '../api/api';
 import { alertsSlice } from '../features/alerts/alertsSlice';
 import { sessionEnded, sessionSlice } from '../features/auth/sessionSlice';
 import { checkoutSlice } from '../features/checkout/checkoutSlice';
+import { sellDraftsSlice } from '../features/selling/sellDraftsSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
 import { cacheReducer } from './offlineCache';
@@ -15,6 +16,7 @@ const slices = combineSlices(
   sessionSlice,
   alertsSlice,
   checkoutSlice,
+  sellDraftsSlice,
 );
 
 const withoutFeatures = ({ api, clock, connection }) => ({ api, clock, connection });

@@ -65,6 +65,19 @@ describe('the phone screen', () => {
     expect(app.requests('POST /me/phone')).toHaveLength(2);
   });
 
+  test('lets a wrong code be typed over', async () => {
+    await openPhone({
+      'POST /me/phone': codeSent(0),
+      'POST /me/phone/verify': refusal(400, 'wrong_code', 'That code isn’t right.'),
+    });
+    await askForCode();
+    await fill('6-digit code', '000000');
+    expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+
+    await fill('6-digit code', '0000007');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('7');
+  });
+
   test('says when the number is locked', async () => {
     await openPhone({
       'POST /me/phone': codeSent(0),

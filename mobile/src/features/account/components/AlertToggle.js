@@ -32,9 +32,10 @@ export function AlertToggle({ alerts, name, ...row }) {
         thumbColor={colors.onTeam}
         activeThumbColor={colors.onTeam}
         hitSlop={12}
+        style={offline && styles.disabled}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, disabled: { opacity: 0.4 } });

@@ -44,7 +44,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },
-  corner: { position: 'absolute', top: 0, right: 0, width: 200, height: 110 },
+  corner: { position: 'absolute', top: 0, right: 0, width: 200, height: 84 },
   figure: {
     flex: 1,
     paddingHorizontal: spacing.md,

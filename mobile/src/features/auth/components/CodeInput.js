@@ -36,6 +36,7 @@ export function CodeInput({ control, onFilled }) {
         textContentType="oneTimeCode"
         autoFocus
         rootStyle={styles.cells}
+        textInputStyle={styles.unseenInput}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -52,6 +53,7 @@ export function CodeInput({ control, onFilled }) {
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   cells: { gap: spacing.sm },
+  unseenInput: { color: 'transparent' },
   cell: {
     flex: 1,
     minHeight: 56,
