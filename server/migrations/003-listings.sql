@@ -14,9 +14,12 @@ CREATE TABLE listings (
   status text NOT NULL CHECK (status IN ('active', 'paused', 'sold', 'expired', 'removed')),
   confirmed_today_at timestamptz,
   price_history jsonb NOT NULL,
+  -- {seats, quantity, perks} before any order took its share.
+  as_listed jsonb NOT NULL,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX listings_live_by_game ON listings (game_id) WHERE status IN ('active', 'paused');
+CREATE INDEX listings_live_by_game ON listings (game_id, status, quantity_available, price_per_ticket_cents)
+  WHERE status IN ('active', 'paused');
 CREATE INDEX listings_by_seller ON listings (seller_id);
 
 -- One row for each numbered seat that is listed, in an open order, or sold.

@@ -1,0 +1,3 @@
+export function notificationView({ id, type, title, body, orderId, listingId, gameId, readAt, createdAt }) {
+  return { id, type, title, body, orderId, listingId, gameId, readAt, createdAt };
+}

@@ -1,0 +1,50 @@
+import { listingsQuery, quantityQuery, sectionQuery } from '@beehive-seats/core/schemas/listings';
+import { Bind, Controller, Dependencies, Get, Header, Query } from '@nestjs/common';
+import { Public, Viewer } from '../http/access.js';
+import { wholeList } from '../http/paging.js';
+import { IdParam, SlugParam } from '../http/params.js';
+import { Schedules } from './schedules.service.js';
+import { SeatFinder } from './seat-finder.service.js';
+
+const JsonBytes = () => Header('Content-Type', 'application/json; charset=utf-8');
+
+@Public()
+@Controller('api')
+@Dependencies(Schedules, SeatFinder)
+export class BrowseController {
+  constructor(schedules, seatFinder) {
+    this.schedules = schedules;
+    this.seatFinder = seatFinder;
+  }
+
+  @Get('teams')
+  async teams() {
+    return wholeList(await this.schedules.teams());
+  }
+
+  @Get('teams/:id/games')
+  @Bind(Viewer(), SlugParam())
+  async games(viewer, teamId) {
+    return wholeList(await this.schedules.gamesOf(viewer, teamId));
+  }
+
+  @Get('games/:id/listings')
+  @JsonBytes()
+  @Bind(Viewer(), IdParam(), Query({ schema: listingsQuery }))
+  listings(viewer, gameId, query) {
+    return this.seatFinder.listingsJson(viewer, gameId, query);
+  }
+
+  @Get('games/:id/sections')
+  @JsonBytes()
+  @Bind(Viewer(), IdParam(), Query({ schema: quantityQuery }))
+  sections(viewer, gameId, { quantity }) {
+    return this.seatFinder.sectionsJson(viewer, gameId, quantity);
+  }
+
+  @Get('games/:id/comparables')
+  @Bind(IdParam(), Query({ schema: sectionQuery }))
+  async comparables(gameId, { sectionId }) {
+    return { comparables: await this.seatFinder.comparables(gameId, sectionId) };
+  }
+}

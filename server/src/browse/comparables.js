@@ -1,0 +1,21 @@
+const FEWEST_TO_COMPARE = 3;
+
+/** What sellers ask in one zone of the chart, or null where too few do for it to mean anything. */
+export function comparables(listings, { sections }, zone) {
+  if (!zone) return null;
+  const labels = new Set(sections.filter((section) => section.zone === zone).map(({ label }) => label));
+  const prices = listings
+    .filter(({ sectionLabel }) => labels.has(sectionLabel))
+    .map(({ pricePerTicketCents }) => pricePerTicketCents)
+    .sort((one, other) => one - other);
+  if (prices.length < FEWEST_TO_COMPARE) return null;
+
+  const middle = (prices.length - 1) / 2;
+  return {
+    count: prices.length,
+    zone,
+    lowCents: prices[0],
+    medianCents: Math.round((prices[Math.floor(middle)] + prices[Math.ceil(middle)]) / 2),
+    highCents: prices.at(-1),
+  };
+}
