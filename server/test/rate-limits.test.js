@@ -84,7 +84,8 @@ test('an account gets fifteen codes a day, and the last still works after a refu
 
 test('photos and feedback are limited by account', async () => {
   const [fan, neighbor] = [await server.signUp(), await server.signUp()];
-  await times(20, () => uploadPhoto(fan));
+  await times(19, () => fan.post('/api/photos', new FormData()));
+  await uploadPhoto(fan);
   await times(10, () => fan.ok.post('/api/feedback', FEEDBACK));
   expect(await fan.post('/api/photos', photoForm('one more'))).toMatchObject(TOO_MANY);
   expect(await fan.post('/api/feedback', FEEDBACK)).toMatchObject(TOO_MANY);

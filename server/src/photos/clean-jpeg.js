@@ -1,38 +1,35 @@
-import sharp from 'sharp';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { MINUTE } from '@beehive-seats/core/time';
 import { ApiError, invalidInput } from '../http/api-error.js';
+import { EXIT, MAX_MEGAPIXELS } from './image-rules.js';
 
-const MAX_MEGAPIXELS = 25;
-const LONGEST_SIDE = 2048;
+const run = promisify(execFile);
+const PROGRAM = fileURLToPath(new URL('./reencode.js', import.meta.url));
+const OPTIONS = { encoding: 'buffer', maxBuffer: 16 * 1024 * 1024, timeout: MINUTE, env: {} };
 
-// No other decoder gets to see a stranger's bytes. This holds for the whole process.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
-sharp.cache(false);
-
-function refuseUnreadable() {
-  throw invalidInput('photo', 'We couldn’t read that photo. Use a JPEG, PNG or WebP image.');
-}
-
-const reencode = (path) =>
-  sharp(path, { autoOrient: true })
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+const REFUSALS = {
+  [EXIT.unreadable]: invalidInput('photo', 'We couldn’t read that photo. Use a JPEG, PNG or WebP image.'),
+  [EXIT.tooManyPixels]: new ApiError(
+    413,
+    'too_large',
+    `That photo is over ${MAX_MEGAPIXELS} megapixels. Use a smaller one.`,
+  ),
+};
 
 let lastInLine = Promise.resolve();
 
-/** The image at `path` as an upright JPEG with no metadata. Decoding can take 100 MB, so images take turns. */
+/**
+ * The image at `path` as an upright JPEG with no metadata. Decoding can take 200 MB that the allocator never gives
+ * back, so each image gets a process of its own, one at a time.
+ */
 export async function cleanJpeg(path) {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw new ApiError(
-      413,
-      'too_large',
-      `That photo is over ${MAX_MEGAPIXELS} megapixels. Use a smaller one.`,
-    );
+  const turn = lastInLine.then(() => run(process.execPath, [PROGRAM, path], OPTIONS));
+  lastInLine = Promise.allSettled([turn]);
+  try {
+    return (await turn).stdout;
+  } catch (error) {
+    throw REFUSALS[error.code] ?? error;
   }
-  const jpeg = lastInLine.then(() => reencode(path));
-  lastInLine = Promise.allSettled([jpeg]);
-  return jpeg.catch(refuseUnreadable);
 }
