@@ -18,6 +18,9 @@ import { CheckoutScreen } from '../features/checkout/screens/CheckoutScreen';
 import { EarningsScreen } from '../features/earnings/screens/EarningsScreen';
 import { OrderScreen } from '../features/orders/screens/OrderScreen';
 import { ListMoreScreen } from '../features/selling/screens/ListMoreScreen';
+import { PublishedScreen } from '../features/selling/screens/PublishedScreen';
+import { SellPriceScreen } from '../features/selling/screens/SellPriceScreen';
+import { SellSeatsScreen } from '../features/selling/screens/SellSeatsScreen';
 import { FeedbackScreen } from '../features/support/screens/FeedbackScreen';
 import { HowItWorksScreen } from '../features/support/screens/HowItWorksScreen';
 import { WatchingScreen } from '../features/watches/screens/WatchingScreen';
@@ -38,6 +41,9 @@ export function RootStack() {
       <Stack.Screen name="Listing" component={ListingScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="SellSeats" component={SellSeatsScreen} />
+      <Stack.Screen name="SellPrice" component={SellPriceScreen} />
+      <Stack.Screen name="Published" component={PublishedScreen} />
       <Stack.Screen name="ListMore" component={ListMoreScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="Watching" component={WatchingScreen} />

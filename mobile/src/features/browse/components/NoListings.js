@@ -37,7 +37,7 @@ export function NoListings({ gameId, section, quantity, canSell, onClearFilters 
         <Button
           variant="link"
           title="Have tickets? Sell them"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Sell', params: { gameId } })}
+          onPress={() => navigation.navigate('SellSeats', { gameId })}
         />
       )}
     </EmptyState>

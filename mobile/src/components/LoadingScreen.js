@@ -1,0 +1,11 @@
+import { QueryState } from './QueryState';
+import { Screen } from './Screen';
+
+/** Stands in for a screen whose header and form can't be drawn until `query` has its data. */
+export function LoadingScreen({ title, query }) {
+  return (
+    <Screen title={title}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

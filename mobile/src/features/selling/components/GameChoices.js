@@ -1,0 +1,49 @@
+import { whySalesClosed } from '@beehive-seats/core/games';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { GameSummary } from '../../../components/GameSummary';
+import { Icon } from '../../../components/Icon';
+import { QueryState } from '../../../components/QueryState';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../store/useNow';
+import { useGetTeamGamesQuery } from '../../catalog/catalogApi';
+
+function GameChoice({ game }) {
+  const navigation = useNavigation();
+  const closed = whySalesClosed(game, useNow());
+  return (
+    <Card onPress={closed ? undefined : () => navigation.navigate('SellSeats', { gameId: game.id })}>
+      <GameSummary
+        game={game}
+        title={`vs ${game.opponent}`}
+        trailing={!closed && <Icon name="chevron-right" size={22} tone="secondary" />}
+      >
+        {closed && (
+          <Text variant="caption" tone="secondary">
+            {closed}
+          </Text>
+        )}
+      </GameSummary>
+    </Card>
+  );
+}
+
+export function GameChoices({ team, onChangeTeam }) {
+  return (
+    <QueryState query={useGetTeamGamesQuery(team.id)}>
+      {({ items }) =>
+        items.length > 0 ? (
+          items.map((game) => <GameChoice key={game.id} game={game} />)
+        ) : (
+          <EmptyState
+            icon="calendar-clock"
+            title="No games announced yet"
+            message={`You can list seats as soon as the next ${team.name} home dates are out.`}
+            action={{ title: 'Pick another team', onPress: onChangeTeam }}
+          />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,31 @@
+import { normalizeLabel } from '@beehive-seats/core/seats';
+import { useController } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Row';
+
+export function RowChoices({ control, section }) {
+  const { field } = useController({ control, name: 'row' });
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={NO_GROW}
+    >
+      <Row role="radiogroup" aria-label={`Rows of section ${section.label}`}>
+        {section.rows.map((row) => (
+          <Chip
+            key={row}
+            role="radio"
+            label={`Row ${row}`}
+            selected={row === normalizeLabel(field.value)}
+            onPress={() => field.onChange(row)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const NO_GROW = { flexGrow: 0 };
