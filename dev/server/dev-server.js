@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createServer } from '../../server/src/create-server.js';
+import { Database } from '../../server/src/platform/database.service.js';
 import { Jobs } from '../../server/src/platform/jobs.service.js';
 import { createLogger } from '../../server/src/platform/logger.js';
 import { Sweeper } from '../../server/src/platform/sweeper.service.js';
@@ -9,6 +10,8 @@ import { DEV_ENVIRONMENT } from './environment.js';
 import { createRecorder } from './recorder.js';
 
 const SETTLE_LIMIT_MS = 120_000;
+const RETRY_JOBS_NOW = `
+  SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())`;
 
 /** The real server with stand-ins handed in, and the /dev routes beside its own. */
 export async function startDevServer({ environment, clock, payments, limitByAddress = false, ...services }) {
@@ -33,6 +36,8 @@ export async function startDevServer({ environment, clock, payments, limitByAddr
   async function moveClockTo(instant) {
     await settle();
     await clock.moveTo(instant);
+    // The queue times its retries by the real clock, so a jump ahead would otherwise leave them waiting.
+    await app.get(Database).rows(RETRY_JOBS_NOW);
     await settle();
   }
 

@@ -60,6 +60,8 @@ const AFTER_ACTION = {
         `Still have your ${tickets}? Confirm by ${by(order.confirmByAt)} to receive ${payout}.`,
       ),
   ],
+  // Both sides hear of it once the card has been charged.
+  confirm: () => [],
   capture: ({ order, match, tickets, payout }) => [
     text(
       'seller',
