@@ -19,7 +19,7 @@ const dateWords = (text) =>
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s,./\p{Pd}]+/gu, ' ')
-    .replace(/\b0(?=\d )|(?<=^\d{4} .*)\b0(?=\d$)/g, '')
+    .replace(/\b0(?=\d\b)/g, '')
     .trim();
 
 /** Whether a file's dates prove that it writes the month first, as 1/15/2027 does. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { formatPrice } from '../money.js';
-import { line, pageQuery, row, sectionLabel, slug } from './fields.js';
+import { historyQuery, line, pageQuery, row, sectionLabel, slug } from './fields.js';
 
 const MAX_FEE_CENTS = 10_000;
 
@@ -30,7 +30,7 @@ export const gameChanges = changesOf({
   ),
 });
 
-const flag = z.stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'] }).default(false);
+const flag = historyQuery.shape.past;
 
 export const gamesQuery = z.object({ teamId: slug.optional(), past: flag });
 export const previewQuery = z.object({ preview: flag });
@@ -69,6 +69,10 @@ const reason = line(300, 'Give a reason.');
 export const requiredReason = z.object({ reason });
 export const optionalReason = requiredReason.partial();
 
-export const orderReference = line(40, 'Give the order’s id or code.');
+/** An order's id, or its code however it was taken down: "7k4m 2q9x" is 7K4M-2Q9X. */
+export const orderReference = line(40, 'Give the order’s id or code.').overwrite((text) =>
+  text.toUpperCase().replace(/^(\w{4}) ?(\w{4})$/, '$1-$2'),
+);
+
 export const usersQuery = z.object({ search: line(254, 'Give a name, email, phone number or id.') });
 export const logQuery = pageQuery.extend({ subjectId: line(60, 'Give an id.').optional() });

@@ -67,8 +67,6 @@ function readChildren(parent) {
   });
 }
 
-const group = (attributes, children) => ({ tag: 'g', names: [], attributes, children });
-
 /**
  * Reads an SVG as `{width, height, root}`, with the page's corner at 0,0. `root` is a tree of
  * `{tag, line, names, attributes, children}` and text, and holds only what has been checked.
@@ -82,10 +80,11 @@ export function readDrawing(text) {
     ...readAttributes(svg, { except: PAGE_ATTRIBUTES }),
     transform: `translate(${-x} ${-y})`,
   };
-  return { width, height, root: group(attributes, readChildren(svg)) };
+  return { width, height, root: { tag: 'g', names: [], attributes, children: readChildren(svg) } };
 }
 
-const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+// The app's SVG reader decodes no entities, so "AT&T" would show as "AT&amp;T".
+const ESCAPES = { '&': '<![CDATA[&]]>', '<': '&lt;', '>': '&gt;' };
 
 function toMarkup(node) {
   if (typeof node === 'string')

@@ -61,7 +61,7 @@ export class StaffOrders {
   }
 
   async #find(reference) {
-    const condition = idSchema.safeParse(reference).success ? 'c.id = $1' : 'o.code = upper($1)';
+    const condition = idSchema.safeParse(reference).success ? 'c.id = $1' : 'o.code = $1';
     return found(await this.database.row(`${PARTIES} WHERE ${condition}`, [reference]), 'order');
   }
 }

@@ -33,7 +33,10 @@ function findHeader(lines) {
     });
     if (separator) return { index, separator };
   }
-  throw badFile(null, 'This file has no header row. Start it with the line: opponent,date,time');
+  throw badFile(
+    null,
+    'This file has no header row with both an opponent and a date. Start it with the line: opponent,date,time',
+  );
 }
 
 function readRecords(lines, { index, separator }) {
@@ -45,6 +48,7 @@ function readRecords(lines, { index, separator }) {
       relax_quotes: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
+      max_record_size: 4 * MAX_LINE_LENGTH,
       to: MAX_ROWS + 2,
       on_record: (cells, context) => ({ line: index + context.lines, cells: cells.map(tidy) }),
     });

@@ -4,6 +4,8 @@ import { namesHome, namesTeam } from './names.js';
 
 const SIDES = /^(.*?) ?(@|(?<=^| )(?:at|vs?\.?|versus)(?= )) ?(.+)$/i;
 const RANK = /^(#|No\. ?)\d+ |^\(\d+\) /i;
+// "(Preseason)" is a remark, but the "(OH)" of "Miami (OH)" is part of the name.
+const REMARK = / [-–|] | \((?![a-z.]{2,4}\))/i;
 const PICTURES = /\p{Extended_Pictographic}|\p{Variation_Selector}/gu;
 
 const bareName = (side) => side.replace(PICTURES, '').trim().replace(RANK, '');
@@ -17,7 +19,7 @@ export function readMatchup(text, team) {
   if (!link) return null;
   // An occasion may stand before the teams ("Rose Bowl: ") and a remark after them (" - Homecoming").
   const first = bareName(before.split(/[:\]]| - /).at(-1));
-  const second = bareName(after.split(/ [-–|] /)[0]);
+  const second = bareName(after.split(REMARK)[0]);
   const visiting = /^(@|at)$/i.test(link);
 
   if (!first || namesTeam(first, team)) return { opponent: second, side: visiting ? 'away' : 'home' };

@@ -29,14 +29,16 @@ export const namesTeam = (text, team) =>
 export const namesHome = (place, team) =>
   [team.venueName, ...ALSO_KNOWN_AS[team.id].home].some((name) => spaced(place).includes(spaced(name)));
 
-// Each word of the short name is a word of the long one, or stands for several: "KC", "LAFC".
-function shortensClub(short, long) {
-  const initials = long.map((word) => (word === 'fc' ? word : word[0])).join('');
-  return short.every((word) => long.includes(word) || (word.length > 1 && initials.includes(word)));
-}
+const initialsOf = (words) => words.map((word) => (word === 'fc' ? word : word[0])).join('');
 
+// Each word of the short name begins a word of the long one, or stands for several: "DEN", "KC", "LAFC".
+const shortensClub = (short, long) =>
+  short.every((word) => long.some((each) => each.startsWith(word)) || initialsOf(long).includes(word));
+
+// "ASU" or "UCF", or the name without its mascot.
 const shortensSchool = (short, long) =>
-  short.every((word, index) => word === long[index]) && !OTHER_SCHOOL.test(long[short.length] ?? '');
+  [`${initialsOf(long)}u`, `u${initialsOf(long)}`].includes(short.join(' ')) ||
+  (short.every((word, index) => word === long[index]) && !OTHER_SCHOOL.test(long[short.length] ?? ''));
 
 /** Whether `name` is `fullName` or a shorter form of it, like "Timbers" or "Sporting KC". */
 export function standsFor(name, fullName, team) {

@@ -1,6 +1,6 @@
 import { gameStart } from '@beehive-seats/core/games';
 import { provesMonthFirst, readDate, readTime } from '@beehive-seats/core/typedTime';
-import { badValue } from '../file-body.js';
+import { badFile, badValue } from '../file-body.js';
 import { readCsvTable } from './csv-table.js';
 import { readMatchup, readOpponent, whyNotHome } from './matchup.js';
 
@@ -27,6 +27,8 @@ export function readCsv(text, team) {
     if (reason) {
       schedule.skipped.push({ line, opponent: matchup.opponent, reason });
     } else {
+      if (!opponent || !date)
+        throw badFile(line, `This row has no ${opponent ? 'date' : 'opponent'}. Add it or remove the row.`);
       const start = gameStart(
         readDate(date, badValue(line, date), { monthFirst }),
         readTime(time, badValue(line, time)),
