@@ -4,7 +4,6 @@ import { sellableQuantities } from '@beehive-seats/core/seats';
 
 const OFF_SALE = {
   paused: 'This listing is paused.',
-  removed: 'This listing was taken down.',
   expired: 'This listing has ended.',
 };
 
@@ -14,7 +13,7 @@ const OFF_SALE = {
  */
 export function offerOf({ listing, viewer, wanted = Infinity, serviceFeeCents, now }) {
   const own = listing.seller.id === viewer?.id;
-  const quantities = listing.status === 'sold' ? [] : sellableQuantities(listing);
+  const quantities = sellableQuantities(listing);
   const unavailable =
     whySalesClosed(listing.game, now) ??
     OFF_SALE[listing.status] ??

@@ -3,23 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { makeStyles } from '../../../theme';
 import { SeatMap } from '../../seatMap/components/SeatMap';
 import { useVenue } from '../../seatMap/useVenue';
-import { WatchButton } from '../../watches/components/WatchButton';
 import { primeListing, useGetSectionPricesQuery } from '../browseApi';
 import { useGameListings } from '../useGameListings';
+import { useRowAnchoring } from '../useRowAnchoring';
+import { GameFilters } from './GameFilters';
 import { GameNotice } from './GameNotice';
 import { ListEnd } from './ListEnd';
 import { ListingRow } from './ListingRow';
 import { NoListings } from './NoListings';
-import { QuantityFilter } from './QuantityFilter';
-
-const idOf = (row) => row.id;
 
 export function GameListings({ game, firstSectionId, now }) {
   const styles = useStyles();
@@ -28,6 +24,7 @@ export function GameListings({ game, firstSectionId, now }) {
   const venue = useVenue(game);
   const [chosenId, setChosenId] = useState(firstSectionId);
   const [quantity, setQuantity] = useState();
+  const { onHeaderLayout, ...anchoring } = useRowAnchoring();
 
   const gameId = game.id;
   const section = venue.sections.find(({ id }) => id === chosenId);
@@ -53,6 +50,8 @@ export function GameListings({ game, firstSectionId, now }) {
     },
     [dispatch, navigation, game],
   );
+  // Under another filter it is another list, which must not scroll after a row of the last one.
+  const keyOf = useCallback((row) => `${sectionId} ${quantity} ${row.id}`, [sectionId, quantity]);
   const renderRow = useCallback(
     ({ item }) => <ListingRow row={item} now={now} onPress={openListing} />,
     [now, openListing],
@@ -61,14 +60,15 @@ export function GameListings({ game, firstSectionId, now }) {
   return (
     <FlashList
       {...refresh}
+      {...anchoring}
       data={listings.rows}
-      keyExtractor={idOf}
+      keyExtractor={keyOf}
       renderItem={renderRow}
       onEndReached={listings.loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Stack gap="sm" style={styles.header}>
+        <Stack gap="sm" onLayout={onHeaderLayout} style={styles.header}>
           <GameNotice game={game} now={now} />
           <SeatMap
             venue={venue}
@@ -76,19 +76,13 @@ export function GameListings({ game, firstSectionId, now }) {
             prices={prices.isError ? prices.currentData : prices.data}
             onSelect={toggleSection}
           />
-          <Row wrap style={styles.filters}>
-            <QuantityFilter value={quantity} onChange={setQuantity} />
-            {section && (
-              <Chip
-                selected
-                label={`Section ${section.label}`}
-                aria-label={`Clear Section ${section.label}`}
-                trailingIcon="close"
-                onPress={() => setChosenId(undefined)}
-              />
-            )}
-            <WatchButton gameId={gameId} sectionId={sectionId} style={styles.watch} />
-          </Row>
+          <GameFilters
+            gameId={gameId}
+            section={section}
+            quantity={quantity}
+            onClearSection={() => setChosenId(undefined)}
+            onChangeQuantity={setQuantity}
+          />
         </Stack>
       }
       ListFooterComponent={
@@ -111,6 +105,4 @@ export function GameListings({ game, firstSectionId, now }) {
 const useStyles = makeStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  filters: { rowGap: 0, columnGap: 6 },
-  watch: { marginLeft: 'auto' },
 }));

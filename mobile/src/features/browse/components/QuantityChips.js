@@ -1,12 +1,11 @@
 import { countOf } from '@beehive-seats/core/wording';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Row';
 
 /** An undefined quantity stands for any number. */
 export function QuantityChips({ quantities, value, onChange }) {
   return (
-    <Row role="radiogroup" aria-label="How many tickets" wrap style={styles.chips}>
+    <View role="radiogroup" aria-label="How many tickets" style={styles.chips}>
       {quantities.map((quantity) => (
         <Chip
           key={quantity ?? 'any'}
@@ -18,11 +17,11 @@ export function QuantityChips({ quantities, value, onChange }) {
           style={styles.chip}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { maxWidth: '100%', rowGap: 0 },
-  chip: { minWidth: 52 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, maxWidth: '100%' },
+  chip: { minWidth: 50 },
 });

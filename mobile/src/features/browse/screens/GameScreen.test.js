@@ -102,7 +102,7 @@ it('lets a fan watch an empty game, or sell for it', async () => {
   expect(app.requests('POST /watches').map(({ body }) => body)).toEqual([{ gameId: 'g1' }]);
 
   fireEvent.press(screen.getByRole('button', { name: 'Have tickets? Sell them' }));
-  await waitFor(() => expect(app.currentRoute().name).toBe('Sell'));
+  await waitFor(() => expect(app.currentRoute().name).toBe('SellSeats'));
 });
 
 it('offers a retry when the seats take too long', async () => {

@@ -1,11 +1,10 @@
 import { formatGameStart, gameTitle, isOnSale } from '@beehive-seats/core/games';
 import { formatPlace } from '@beehive-seats/core/wording';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
 import { useLiveGame } from '../../../store/useLive';
 import { useNow } from '../../../store/useNow';
 import { useMe } from '../../auth/useMe';
@@ -16,6 +15,7 @@ import { useGetListingQuery } from '../browseApi';
 import { BrowseSkeleton } from '../components/BrowseSkeleton';
 import { BuyBar } from '../components/BuyBar';
 import { ListingBadges } from '../components/ListingBadges';
+import { ListingGone } from '../components/ListingGone';
 import { ListingMap } from '../components/ListingMap';
 import { ListingNotice } from '../components/ListingNotice';
 import { QuantityCard } from '../components/QuantityCard';
@@ -30,6 +30,8 @@ export function ListingScreen({ navigation, route }) {
   const query = useGetListingQuery(listingId);
   const listing = query.data;
   useLiveGame(listing?.gameId);
+
+  if (query.error?.status === 404) return <ListingGone gameId={query.currentData?.gameId} />;
 
   const offer =
     listing &&
@@ -51,12 +53,9 @@ export function ListingScreen({ navigation, route }) {
             <ListingMap listing={listing} />
             {offer.price && (
               <>
-                <Row>
-                  <Stack grow>
-                    <ListingBadges listing={listing} />
-                  </Stack>
-                  {forSale && <WatchButton listingId={listing.id} />}
-                </Row>
+                <ListingBadges listing={listing}>
+                  {forSale && <WatchButton listingId={listing.id} style={styles.watch} />}
+                </ListingBadges>
                 <QuantityCard
                   listing={listing}
                   quantities={offer.quantities}
@@ -66,13 +65,13 @@ export function ListingScreen({ navigation, route }) {
                 <OrderBill price={offer.price} />
               </>
             )}
-            <SellerCard seller={listing.seller} now={now} />
             {forSale && (
               <Notice tone="good" title="Payment protected">
                 We hold your money until the tickets are in your own account. If they never arrive, you get it
                 all back.
               </Notice>
             )}
+            <SellerCard seller={listing.seller} now={now} />
             {!offer.own && (
               <Button
                 variant="link"
@@ -87,3 +86,7 @@ export function ListingScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  watch: { marginLeft: 'auto' },
+});

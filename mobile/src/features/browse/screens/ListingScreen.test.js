@@ -75,6 +75,18 @@ it.each([
   expect(buyButton()).toBeNull();
 });
 
+it('stops offering a listing that its seller takes down', async () => {
+  const app = await openListing();
+  await screen.findByRole('button', { name: 'Buy 2 tickets' });
+
+  app.answers['GET /listings/l1'] = refusal(404, 'not_found', 'We couldn’t find that listing.');
+  await app.emit('listings', { gameId: GAME.id });
+
+  await screen.findByText('This listing was taken down');
+  expect(buyButton()).toBeNull();
+  expect(screen.getByRole('button', { name: 'See other seats' })).toBeOnTheScreen();
+});
+
 it('highlights the section on the map, or says that the chart lacks it', async () => {
   const app = await openListing();
   await screen.findByLabelText('Seat map of Delta Center, section 7 highlighted');

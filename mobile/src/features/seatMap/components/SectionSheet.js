@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AllInPrice } from '../../../components/AllInPrice';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
-import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
@@ -54,7 +53,7 @@ export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
         return (
           <Stack key={heading} gap="xs">
             <SectionLabel>{heading}</SectionLabel>
-            <Row role="radiogroup" aria-label={heading} wrap style={styles.grid}>
+            <View role="radiogroup" aria-label={heading} style={styles.grid}>
               {others
                 .filter((section) => section.zone === zone)
                 .map((section) => (
@@ -68,7 +67,7 @@ export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
                     style={styles.cell}
                   />
                 ))}
-            </Row>
+            </View>
           </Stack>
         );
       })}
@@ -77,6 +76,6 @@ export function SectionSheet({ venue, prices, selected, onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: 0 },
-  cell: { minWidth: 62 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  cell: { minWidth: '20%', paddingHorizontal: 3 },
 });
