@@ -2,6 +2,7 @@ import { MINUTE } from '@beehive-seats/core/time';
 import { TEST_BANKS } from '../../dev/payments/test-numbers.js';
 import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
 import { addBank, button, field, signIn, signUp, verifyPhone } from '../support/gates.js';
+import { pickSeats, publishAt } from '../support/selling.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -25,6 +26,28 @@ test('a guest who buys joins, verifies a phone and reaches checkout with the qua
 
   await expect(heading(page, 'Checkout')).toBeVisible();
   await expect(shown(page, '$58.00').first()).toBeVisible();
+});
+
+test('a guest who sells passes all three gates, closing one on the way, and retypes nothing', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp();
+  await pickSeats(page);
+  await publishAt(page, '42.50');
+  await signUp(page, { displayName: 'Noor Haddad', email: 'noor@example.com' });
+  await verifyPhone(page, server, '801-555-0142');
+
+  await expect(button(page, 'Add bank')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(field(page, 'Price per ticket')).toHaveValue('$42.50');
+
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Add bank')).toBeVisible();
+  await expectAccessible(page);
+  await addBank(page);
+  await expect(heading(page, 'Your seats are live')).toBeVisible();
+  await expect(shown(page, 'Section 7 · Row 12 · Seats 5–6', { exact: true })).toBeVisible();
 });
 
 test('five wrong codes lock the phone, and the screen says for how long', async ({ server, openApp }) => {

@@ -1,13 +1,10 @@
 import { useController } from 'react-hook-form';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { QueryState } from '../../../components/QueryState';
-import { Row } from '../../../components/Row';
 import { Skeleton } from '../../../components/Skeleton';
 import { useGetTeamsQuery } from '../../catalog/catalogApi';
-
-// A chip's touch target already leaves room above and below it.
-const CHIP_ROWS = { rowGap: 0 };
 
 export function TeamChoice({ control }) {
   const teams = useGetTeamsQuery();
@@ -16,7 +13,7 @@ export function TeamChoice({ control }) {
     <FieldFrame label="Team" error={fieldState.error?.message}>
       <QueryState query={teams} skeleton={<Skeleton height={88} />}>
         {({ items }) => (
-          <Row wrap role="radiogroup" aria-label="Team" style={CHIP_ROWS}>
+          <ChipRow role="radiogroup" aria-label="Team">
             {items.map(({ id, name }) => (
               <Chip
                 key={id}
@@ -26,7 +23,7 @@ export function TeamChoice({ control }) {
                 onPress={() => field.onChange(id)}
               />
             ))}
-          </Row>
+          </ChipRow>
         )}
       </QueryState>
     </FieldFrame>
