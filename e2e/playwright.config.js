@@ -1,11 +1,6 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const onPath = (names) =>
-  names
-    .flatMap((name) => process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)))
-    .find(existsSync);
+import { CHROMIUM_PATH } from './support/chromiumPath.js';
 
 // Workers read this file again and inherit the name, so runs side by side share no folder.
 process.env.JOURNEY_RUN ??= `run-${process.pid}`;
@@ -24,9 +19,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? onPath(['chromium', 'chromium-browser', 'google-chrome']),
-    },
+    launchOptions: { executablePath: CHROMIUM_PATH },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -2,8 +2,7 @@ import { HOUR, MINUTE, denverInstant } from '@beehive-seats/core/time';
 import { describe, expect } from 'vitest';
 import { apiClient } from '../../dev/server/api-client.js';
 import { PAID, RELEASED, moneyMoved, see, strike, test } from './support/sale.js';
-
-const refusalOf = ({ status, body }) => `${status} ${body.code}`;
+import { refusalOf } from './support/shared-server.js';
 
 /** Runs `change` after the next authorization takes effect and before its answer arrives. */
 function duringAuthorization({ payments }, change) {

@@ -1,6 +1,6 @@
 import { DAY, HOUR, SECOND } from '@beehive-seats/core/time';
-import sharp from 'sharp';
 import { expect } from 'vitest';
+import { uploadPhoto } from './support/photos.js';
 import {
   PAID,
   PAID_OUT,
@@ -17,15 +17,6 @@ const test = anyOrder.extend({
   report: async ({ server, buyer, sentOrder }, use) => use(await server.act(buyer, sentOrder, 'report')),
 });
 const ANSWER = { note: 'Sent at 9:41 to the address on the order.' };
-
-async function uploadScreenshot(user) {
-  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
-    .png()
-    .toBuffer();
-  const form = new FormData();
-  form.append('photo', new Blob([png], { type: 'image/png' }), 'screenshot.png');
-  return (await user.ok.post('/api/photos', form)).id;
-}
 
 test('a withdrawn report goes back to transfer sent', async ({ server, buyer, report }) => {
   expect(report).toMatchObject({ status: 'reported', actions: ['receive', 'withdraw-report'] });
@@ -93,10 +84,10 @@ test('the screenshot must be the seller’s own, and the buyer never sees it', a
   staff,
   report,
 }) => {
-  const borrowed = { ...ANSWER, photoId: await uploadScreenshot(buyer) };
+  const borrowed = { ...ANSWER, photoId: (await uploadPhoto(buyer)).id };
   await expect(server.act(seller, report, 'answer-report', borrowed)).rejects.toThrow(/answered 40\d/);
 
-  const own = { ...ANSWER, photoId: await uploadScreenshot(seller) };
+  const own = { ...ANSWER, photoId: (await uploadPhoto(seller)).id };
   const { answer } = await server.act(seller, report, 'answer-report', own);
   expect((await see(buyer, report)).answer.imageUrl).toBeNull();
   const fetches = await Promise.all([seller, staff, buyer].map((user) => user.get(answer.imageUrl)));
