@@ -1,8 +1,8 @@
-import { isOnSale } from '@beehive-seats/core/games';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { makeStyles } from '../../../theme';
@@ -12,7 +12,6 @@ import { primeListing, useGetSectionPricesQuery } from '../browseApi';
 import { useGameListings } from '../useGameListings';
 import { useRowAnchoring } from '../useRowAnchoring';
 import { GameFilters } from './GameFilters';
-import { GameNotice } from './GameNotice';
 import { ListEnd } from './ListEnd';
 import { ListingRow } from './ListingRow';
 import { NoListings } from './NoListings';
@@ -64,12 +63,17 @@ export function GameListings({ game, firstSectionId, now }) {
       data={listings.rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
+      drawDistance={250}
       onEndReached={listings.loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Stack gap="sm" onLayout={onHeaderLayout} style={styles.header}>
-          <GameNotice game={game} now={now} />
+          {game.timeTba && (
+            <Notice icon="clock-outline">
+              Start time to be announced. Tickets are good for whenever it is.
+            </Notice>
+          )}
           <SeatMap
             venue={venue}
             selectedId={sectionId}
@@ -87,15 +91,9 @@ export function GameListings({ game, firstSectionId, now }) {
       }
       ListFooterComponent={
         listings.complete && listings.rows.length === 0 ? (
-          <NoListings
-            gameId={gameId}
-            section={section}
-            quantity={quantity}
-            canSell={isOnSale(game, now)}
-            onClearFilters={clearFilters}
-          />
+          <NoListings gameId={gameId} section={section} quantity={quantity} onClearFilters={clearFilters} />
         ) : (
-          <ListEnd listings={listings} />
+          <ListEnd listings={listings} narrowed={Boolean(section)} />
         )
       }
     />

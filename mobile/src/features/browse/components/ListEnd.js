@@ -1,11 +1,13 @@
 import { countOf } from '@beehive-seats/core/wording';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../theme';
 
 /** What follows the last row: more on the way, a failure to fetch them, or the count of them all. */
-export function ListEnd({ listings: { rows, total, complete, error, retry } }) {
+export function ListEnd({ listings: { rows, total, complete, error, retry }, narrowed }) {
+  const { colors, spacing } = useTheme();
   if (complete) {
     return (
       <Text variant="caption" tone="secondary" align="center">
@@ -25,9 +27,19 @@ export function ListEnd({ listings: { rows, total, complete, error, retry } }) {
       </Notice>
     );
   }
+  // Skeleton rows take as long to draw as the real ones, which a section tap should not wait for.
+  if (narrowed || rows.length > 0) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading seats"
+        color={colors.textSecondary}
+        style={{ padding: spacing.lg }}
+      />
+    );
+  }
   return (
     <View accessible role="progressbar" aria-label="Loading seats">
-      <SkeletonRows count={rows.length > 0 ? 1 : 3} tile={false} />
+      <SkeletonRows count={3} tile={false} />
     </View>
   );
 }

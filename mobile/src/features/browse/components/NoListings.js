@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useWatch } from '../../watches/useWatch';
 
-export function NoListings({ gameId, section, quantity, canSell, onClearFilters }) {
+export function NoListings({ gameId, section, quantity, onClearFilters }) {
   const navigation = useNavigation();
   const { watching, busy, toggle } = useWatch({ gameId, sectionId: section?.id });
   const where = section ? ` in section ${section.label}` : '';
@@ -33,7 +33,7 @@ export function NoListings({ gameId, section, quantity, canSell, onClearFilters 
       style={styles.state}
     >
       {section && <Button variant="link" title="Show all seats" onPress={onClearFilters} />}
-      {!section && canSell && (
+      {!section && (
         <Button
           variant="link"
           title="Have tickets? Sell them"

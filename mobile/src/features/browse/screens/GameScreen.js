@@ -1,6 +1,4 @@
-import { formatGameStart, gameTitle, whySalesClosed } from '@beehive-seats/core/games';
-import { millis } from '@beehive-seats/core/time';
-import { EmptyState } from '../../../components/EmptyState';
+import { formatGameStart, gameTitle, isOnSale } from '@beehive-seats/core/games';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useLiveGame } from '../../../store/useLive';
@@ -8,11 +6,9 @@ import { useNow } from '../../../store/useNow';
 import { useGetGameQuery } from '../../catalog/catalogApi';
 import { BrowseSkeleton } from '../components/BrowseSkeleton';
 import { GameListings } from '../components/GameListings';
+import { SalesClosed } from '../components/SalesClosed';
 
-const mayStillSell = (game, now) =>
-  game.status === 'postponed' || (game.status === 'scheduled' && millis(now) < millis(game.startsAt));
-
-export function GameScreen({ navigation, route }) {
+export function GameScreen({ route }) {
   const { gameId, sectionId } = route.params;
   const query = useGetGameQuery(gameId);
   const now = useNow();
@@ -26,18 +22,10 @@ export function GameScreen({ navigation, route }) {
     >
       <QueryState query={query} skeleton={<BrowseSkeleton />} padded>
         {(game) =>
-          mayStillSell(game, now) ? (
+          isOnSale(game, now) ? (
             <GameListings key={`${game.id} ${sectionId}`} game={game} firstSectionId={sectionId} now={now} />
           ) : (
-            <EmptyState
-              icon={game.status === 'cancelled' ? 'calendar-remove-outline' : 'whistle-outline'}
-              title="No longer on sale"
-              message={whySalesClosed(game, now)}
-              action={{
-                title: 'See other games',
-                onPress: () => navigation.popTo('Team', { teamId: game.teamId }),
-              }}
-            />
+            <SalesClosed game={game} now={now} />
           )
         }
       </QueryState>

@@ -153,7 +153,7 @@ it.each([
   [{ status: 'postponed' }, /This game is postponed/],
   [{ status: 'cancelled' }, /This game was canceled/],
   [{ startsAt: '2027-01-07T18:00:00.000Z' }, /This game has started/],
-  [{ timeTba: true }, /The start time isn’t announced yet/],
+  [{ timeTba: true }, /Start time to be announced/],
   [
     { timeTba: true, startsAt: '2027-01-08T06:59:00.000Z' },
     /Sales reopen as soon as today’s start time is set/,
