@@ -1,5 +1,5 @@
 import { formatMoney } from '@beehive-seats/core/money';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { isRefusal } from '../../../api/errors';
 import { ActionBar } from '../../../components/ActionBar';
@@ -19,6 +19,7 @@ import { useShowPlacedOrder } from '../useShowPlacedOrder';
  * say for coming too soon, while the first request is still going through.
  */
 export function AttemptStatus({ attempt, onUnplaced }) {
+  const navigation = useNavigation();
   const focused = useIsFocused();
   const offline = useIsOffline();
   const showPlacedOrder = useShowPlacedOrder();
@@ -33,13 +34,13 @@ export function AttemptStatus({ attempt, onUnplaced }) {
     if (focused && (orderId || refusal)) conclude();
   }, [focused, orderId, refusal]);
 
-  async function tryAgain() {
-    const { error } = await resend(attempt);
-    if (error) recheck();
+  async function dropIfMissing(reason) {
+    if (statusOf(await recheck()) === 'missing') onUnplaced(reason);
   }
 
-  async function drop() {
-    if (statusOf(await recheck()) === 'missing') onUnplaced(null);
+  async function tryAgain() {
+    const { error } = await resend(attempt);
+    if (error && navigation.isFocused()) await (isRefusal(error) ? dropIfMissing(error) : recheck());
   }
 
   const { icon, title, message } = ATTEMPT_WORDING[status];
@@ -73,7 +74,7 @@ export function AttemptStatus({ attempt, onUnplaced }) {
             variant="link"
             title="Don’t place this order"
             disabled={offline || retry.isLoading}
-            onPress={drop}
+            onPress={() => dropIfMissing(null)}
           />
         )}
       </EmptyState>

@@ -73,12 +73,7 @@ export function CheckoutForm({ listing: { id: listingId, game, sectionLabel, row
           You haven’t been charged.
         </Notice>
       )}
-      <ActionBar
-        caption={offline ? 'Reconnect to buy' : 'Total, nothing added'}
-        amount={formatMoney(totalCents)}
-        disabled={offline}
-        {...button}
-      />
+      <ActionBar caption="All-in total" amount={formatMoney(totalCents)} disabled={offline} {...button} />
     </>
   );
 

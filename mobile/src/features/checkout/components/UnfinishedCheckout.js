@@ -6,7 +6,7 @@ import { ATTEMPT_WORDING } from '../checkoutWording';
 import { useAttemptStatus } from '../useAttemptStatus';
 import { useShowPlacedOrder } from '../useShowPlacedOrder';
 
-function AttemptNotice({ attempt }) {
+function AttemptNotice({ attempt, style }) {
   const navigation = useNavigation();
   const showPlacedOrder = useShowPlacedOrder();
   const { status, orderId } = useAttemptStatus(attempt);
@@ -18,15 +18,15 @@ function AttemptNotice({ attempt }) {
       : navigation.navigate('Checkout', { listingId, quantity });
 
   return (
-    <Notice {...notice} action={{ title: link, onPress: open }}>
+    <Notice {...notice} action={{ title: link, onPress: open }} style={style}>
       {message}
     </Notice>
   );
 }
 
 /** Tells a buyer about a purchase whose result they haven't seen, as after a restart. */
-export function UnfinishedCheckout() {
+export function UnfinishedCheckout({ style }) {
   const attempt = useSelector(selectAttempt);
   const focused = useIsFocused();
-  return attempt && focused ? <AttemptNotice attempt={attempt} /> : null;
+  return attempt && focused ? <AttemptNotice attempt={attempt} style={style} /> : null;
 }

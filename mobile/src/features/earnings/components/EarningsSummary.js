@@ -8,6 +8,8 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles, withAlpha } from '../../../theme';
 
+const HERO_LENGTH = '$9,999.99'.length;
+
 function Subtotal({ label, total }) {
   const styles = useStyles();
   return (
@@ -25,16 +27,24 @@ function Subtotal({ label, total }) {
 export function EarningsSummary({ totals }) {
   const styles = useStyles();
   const { count, cents } = totals.paid;
+  const paid = formatMoney(cents);
 
   return (
     <Stack gap="lg" testID="earnings-summary" style={styles.summary}>
-      <Honeycomb opacity={0.7} />
+      <View style={styles.corner}>
+        <Honeycomb opacity={0.7} />
+      </View>
       <View accessible>
         <Text variant="caption" weight="semiBold" tone="onAccent">
           Paid to your bank
         </Text>
-        <Text variant="hero" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(cents)}
+        <Text
+          variant={paid.length > HERO_LENGTH ? 'display' : 'hero'}
+          tone="onAccent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {paid}
         </Text>
         <Row gap="xs" align="flex-start">
           <Icon name="check-decagram" size={18} tone="onAccent" />
@@ -58,6 +68,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.accent,
   },
+  corner: { position: 'absolute', top: 0, right: 0, left: 0, height: 112 },
   promise: { flex: 1 },
   subtotal: {
     flexGrow: 1,

@@ -30,7 +30,7 @@ export function NextStepCard({ facts }) {
         </Stack>
         <TicketsCard tickets={facts} inset />
         {!facts.isBuyer && facts.capturedAt && facts.buyerTicketEmail && <TransferGuide order={facts} />}
-        <OrderActions order={facts} />
+        <OrderActions facts={facts} />
         <WayForward facts={facts} />
         {footnote && (
           <Text variant="caption" tone="secondary" align="center">

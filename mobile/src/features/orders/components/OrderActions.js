@@ -1,34 +1,30 @@
-import { SECOND } from '@beehive-seats/core/time';
 import { useState } from 'react';
 import { isRefusal } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { Notice } from '../../../components/Notice';
 import { useIsOffline } from '../../../store/useIsOffline';
-import { useNow } from '../../../store/useNow';
 import { useActOnOrderMutation } from '../ordersApi';
 import { orderActions } from '../wording/orderActions';
-import { orderFacts } from '../wording/orderFacts';
 import { AnswerSheet } from './AnswerSheet';
 
-export function OrderActions({ order }) {
+export function OrderActions({ facts }) {
   const confirm = useConfirm();
   const offline = useIsOffline();
   const [act, { isLoading, error, originalArgs: last }] = useActOnOrderMutation();
   const [answering, setAnswering] = useState(false);
-  const buttons = orderActions(orderFacts(order, useNow(SECOND)));
   // A request that got no answer may have worked, in which case its action is no longer on offer.
-  const failed = error && (isRefusal(error) || order.actions.includes(last.action));
+  const failed = error && (isRefusal(error) || facts.actions.includes(last.action));
 
   async function take(action, question) {
     if (action === 'answer-report') setAnswering(true);
-    else if (!question || (await confirm(question))) act({ orderId: order.id, action });
+    else if (!question || (await confirm(question))) act({ orderId: facts.id, action });
   }
 
   return (
     <>
       {failed && <Notice tone="danger">{error.message}</Notice>}
-      {buttons.map(({ action, question, ...button }) => {
+      {orderActions(facts).map(({ action, question, ...button }) => {
         const busy = isLoading && last.action === action;
         return (
           <Button
@@ -40,8 +36,8 @@ export function OrderActions({ order }) {
           />
         );
       })}
-      {order.actions.includes('answer-report') && (
-        <AnswerSheet orderId={order.id} visible={answering} onClose={() => setAnswering(false)} />
+      {facts.actions.includes('answer-report') && (
+        <AnswerSheet orderId={facts.id} visible={answering} onClose={() => setAnswering(false)} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { formatMoney } from '@beehive-seats/core/money';
-import { countOf, formatSeats } from '@beehive-seats/core/wording';
+import { countOf, formatPlace } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -22,20 +22,16 @@ function Deal({ order: { role, cancelReason, quantity, totalCents, sellerAmountC
   );
 }
 
-export function OrderCard({ order, style }) {
+export function OrderCard({ order }) {
   const navigation = useNavigation();
   const pill = statusPill(order);
 
   return (
-    <Card
-      stripe={pill.tone}
-      onPress={() => navigation.navigate('Order', { orderId: order.id })}
-      style={style}
-    >
+    <Card stripe={pill.tone} onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Stack>
         <GameSummary game={order.game} trailing={<Icon name="chevron-right" size={22} tone="secondary" />}>
           <Text variant="caption" tone="secondary">
-            {formatSeats(order)}
+            {formatPlace(order)}
           </Text>
         </GameSummary>
         <Divider />

@@ -1,10 +1,8 @@
 import { Screen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
-import { Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../theme';
 import { SignInPrompt } from '../../auth/components/SignInPrompt';
 import { useMe } from '../../auth/useMe';
-import { UnfinishedCheckout } from '../../checkout/components/UnfinishedCheckout';
 import { MyListings } from '../../selling/components/MyListings';
 import { MyOrders } from '../components/MyOrders';
 
@@ -31,21 +29,19 @@ export function ActivityScreen({ navigation, route }) {
   }
   return (
     <Screen variant="tab" title="My activity" scroll={false}>
-      <Stack style={styles.top}>
-        <UnfinishedCheckout />
-        <Segmented
-          tabs
-          label="My activity"
-          options={TABS}
-          value={tab}
-          onChange={(chosen) => navigation.setParams({ tab: chosen })}
-        />
-      </Stack>
+      <Segmented
+        tabs
+        label="My activity"
+        options={TABS}
+        value={tab}
+        style={styles.tabs}
+        onChange={(chosen) => navigation.setParams({ tab: chosen })}
+      />
       {tab === 'listings' ? <MyListings /> : <MyOrders />}
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  top: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  tabs: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 }));

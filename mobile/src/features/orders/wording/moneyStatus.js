@@ -56,14 +56,21 @@ const PAYOUTS = {
   scheduled: ({ proceeds }) =>
     status('info', 'bank-transfer-in', `${proceeds} is on its way to your bank`, 'Nothing is taken out.'),
   paid: ({ proceeds, payout, when }) =>
-    payout.owedBack
-      ? status(
-          'warning',
-          'cash-refund',
-          `${proceeds} is owed back`,
-          'It reached your bank before the buyer was refunded. Our team will settle it with you, and it’s never taken from another sale.',
-        )
-      : status('good', 'bank-check', `${proceeds} paid to your bank`, `Sent at ${when(payout.paidAt)}.`),
+    status('good', 'bank-check', `${proceeds} paid to your bank`, `Sent at ${when(payout.paidAt)}.`),
+  owed_back: ({ proceeds }) =>
+    status(
+      'warning',
+      'cash-refund',
+      `${proceeds} is owed back`,
+      'It reached your bank before the buyer was refunded. Our team will settle it with you, and it’s never taken from another sale.',
+    ),
+  squared: ({ proceeds }) =>
+    status(
+      'secondary',
+      'check-circle-outline',
+      'You owe nothing',
+      `Our team has settled the ${proceeds} that was paid to you.`,
+    ),
   failed: ({ proceeds }) =>
     status(
       'warning',
@@ -80,11 +87,16 @@ const PAYOUTS = {
     ),
 };
 
+function payoutState({ payout, cancelReason }) {
+  if (payout.owedBack) return 'owed_back';
+  return payout.status === 'paid' && cancelReason ? 'squared' : payout.status;
+}
+
 /** Where the money is, or null for a seller whose buyer has none with us. */
 export function moneyStatus(facts) {
   const { isBuyer, payment, payout, proceeds } = facts;
   if (isBuyer) return PAYMENTS[payment](facts);
-  if (payout) return PAYOUTS[payout.status](facts);
+  if (payout) return PAYOUTS[payoutState(facts)](facts);
   if (payment !== 'held') return null;
   return status(
     'good',

@@ -1,8 +1,8 @@
 import { MINUTE, millis } from '@beehive-seats/core/time';
 import { countOf } from '@beehive-seats/core/wording';
 
-// The last minute counts too, as the deadline may pass while the request travels.
-const reportingIsOver = ({ reportByAt, now }) => reportByAt && millis(reportByAt) - millis(now) < MINUTE;
+// The last moments count too: `now` can be a minute old, and the request takes time to arrive.
+const reportingIsOver = ({ reportByAt, now }) => reportByAt && millis(reportByAt) - millis(now) < 2 * MINUTE;
 
 /** How each action reads, in the order of its button. One with a `question` asks it first. */
 const wordingFor = (facts) => ({

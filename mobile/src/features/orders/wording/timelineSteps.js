@@ -34,7 +34,7 @@ const milestonesAhead = ({ buyer, seller, isBuyer, total, proceeds, ...order }) 
   !order.capturedAt && (isBuyer ? `${total} is charged and held` : 'Buyer’s card is charged'),
   !order.transferSentAt && `${seller} ${isBuyer ? 'sends' : 'send'} the transfer`,
   order.status === 'reported'
-    ? 'The report is settled'
+    ? 'Decision on the report'
     : `${buyer} ${isBuyer ? 'confirm' : 'confirms'} receipt`,
   order.status !== 'reported' && `${seller} ${isBuyer ? 'is' : 'are'} paid ${proceeds}`,
 ];
