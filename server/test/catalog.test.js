@@ -1,4 +1,4 @@
-import { HOUR } from '@beehive-seats/core/time';
+import { HOUR, after } from '@beehive-seats/core/time';
 import { VENUES } from '@beehive-seats/core/venues';
 import { expect } from 'vitest';
 import { apiClient } from '../../dev/server/api-client.js';
@@ -40,7 +40,12 @@ test('a schedule keeps postponed games and drops started and canceled ones', asy
   const [started, canceled, postponed, next] = await gamesOf(staff);
   await staff.ok.patch(`/api/staff/games/${canceled.id}`, { status: 'cancelled' });
   await staff.ok.patch(`/api/staff/games/${postponed.id}`, { status: 'postponed' });
-  await server.moveClockTo(started.startsAt);
+  await server.moveClockTo(after(started.startsAt, -1));
+  expect([(await gamesOf(staff))[0].id, (await teamsOf(staff))[0].nextGame.id]).toEqual([
+    started.id,
+    started.id,
+  ]);
+  await server.advance(1);
   expect(idsOf(await gamesOf(staff)).slice(0, 2)).toEqual([postponed.id, next.id]);
   expect((await teamsOf(staff))[0].nextGame.id).toBe(next.id);
 

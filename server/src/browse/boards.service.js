@@ -5,7 +5,7 @@ import { Changes } from '../platform/changes.service.js';
 import { Database } from '../platform/database.service.js';
 import { Board } from './board.js';
 
-const MAX_LISTINGS_HELD = 30_000;
+const MAX_LISTINGS_HELD = 25_000;
 
 /** The boards of the games being browsed, kept in step with every server's changes. */
 @Injectable()

@@ -1,7 +1,6 @@
 import { listingsQuery, quantityQuery, sectionQuery } from '@beehive-seats/core/schemas/listings';
 import { Bind, Controller, Dependencies, Get, Header, Query } from '@nestjs/common';
 import { Public, Viewer } from '../http/access.js';
-import { wholeList } from '../http/paging.js';
 import { IdParam, SlugParam } from '../http/params.js';
 import { Schedules } from './schedules.service.js';
 import { SeatFinder } from './seat-finder.service.js';
@@ -18,14 +17,16 @@ export class BrowseController {
   }
 
   @Get('teams')
-  async teams() {
-    return wholeList(await this.schedules.teams());
+  @JsonBytes()
+  teams() {
+    return this.schedules.teamsJson();
   }
 
   @Get('teams/:id/games')
+  @JsonBytes()
   @Bind(Viewer(), SlugParam())
-  async games(viewer, teamId) {
-    return wholeList(await this.schedules.gamesOf(viewer, teamId));
+  games(viewer, teamId) {
+    return this.schedules.gamesJson(viewer, teamId);
   }
 
   @Get('games/:id/listings')

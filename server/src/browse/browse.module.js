@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ListingsModule } from '../listings/listings.module.js';
+import { Answers } from './answers.service.js';
 import { Boards } from './boards.service.js';
 import { BrowseController } from './browse.controller.js';
 import { Schedules } from './schedules.service.js';
@@ -9,6 +10,6 @@ import { Tallies } from './tallies.service.js';
 @Module({
   imports: [ListingsModule],
   controllers: [BrowseController],
-  providers: [Boards, Tallies, Schedules, SeatFinder],
+  providers: [Answers, Boards, Tallies, Schedules, SeatFinder],
 })
 export class BrowseModule {}

@@ -1,41 +1,51 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { found } from '../http/api-error.js';
+import { wholeList } from '../http/paging.js';
 import { Viewpoints } from '../listings/viewpoints.service.js';
+import { Answers } from './answers.service.js';
 import { Tallies } from './tallies.service.js';
 
 const countListings = (offers) => offers.reduce((sum, { count }) => sum + count, 0);
 
 @Injectable()
-@Dependencies(Viewpoints, Tallies)
+@Dependencies(Viewpoints, Tallies, Answers)
 export class Schedules {
-  constructor(viewpoints, tallies) {
+  constructor(viewpoints, tallies, answers) {
     this.viewpoints = viewpoints;
     this.tallies = tallies;
+    this.answers = answers;
   }
 
-  async teams() {
-    const { catalog, now } = await this.viewpoints.of(null);
-    const teams = [...catalog.teams.values()].map(async (team) => {
-      const games = catalog.upcomingGames(now, team.id);
-      const offers = await this.tallies.of(games, now);
-      return {
+  async teamsJson() {
+    const view = await this.viewpoints.of(null);
+    const games = view.catalog.upcomingGames(view.now);
+    return this.#list(['teams'], view, games, (offers) =>
+      [...view.catalog.teams.values()].map((team) => ({
         ...team,
-        listingCount: offers.reduce((sum, ofGame) => sum + countListings(ofGame), 0),
-        nextGame: games.find(({ status }) => status === 'scheduled') ?? null,
-      };
-    });
-    return Promise.all(teams);
+        listingCount: countListings(offers.filter((_, index) => games[index].teamId === team.id).flat()),
+        nextGame: games.find(({ teamId, status }) => teamId === team.id && status === 'scheduled') ?? null,
+      })),
+    );
   }
 
-  async gamesOf(viewer, teamId) {
+  async gamesJson(viewer, teamId) {
     const view = await this.viewpoints.of(viewer);
     found(view.catalog.teams.get(teamId), 'team');
     const games = view.catalog.upcomingGames(view.now, teamId);
-    const offers = await this.tallies.of(games, view.now);
-    return games.map((game, index) => ({
-      ...game,
-      listingCount: countListings(offers[index]),
-      lowest: view.lowestPrice(offers[index]),
-    }));
+    return this.#list(['games', teamId], view, games, (offers) =>
+      games.map((game, index) => ({
+        ...game,
+        listingCount: countListings(offers[index]),
+        lowest: view.lowestPrice(offers[index]),
+      })),
+    );
+  }
+
+  async #list(question, view, games, present) {
+    const { offers, version } = await this.tallies.of(games, view.now);
+    // Nothing announces that a game has started; the list just gets shorter.
+    return this.answers.remember(question, view, `${version} ${games.length}`, () =>
+      wholeList(present(offers)),
+    );
   }
 }

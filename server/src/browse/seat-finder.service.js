@@ -1,9 +1,9 @@
 import { isOnSale } from '@beehive-seats/core/games';
 import { canSell } from '@beehive-seats/core/seats';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
 import { wholeList } from '../http/paging.js';
 import { Viewpoints } from '../listings/viewpoints.service.js';
+import { Answers } from './answers.service.js';
 import { Boards } from './boards.service.js';
 import { comparables } from './comparables.js';
 import { listingPage } from './listing-page.js';
@@ -14,24 +14,20 @@ const CLOSED_BOARD = { version: 'closed', listings: [] };
 const selling = (listings, quantity) =>
   quantity ? listings.filter((each) => canSell(each, quantity)) : listings;
 
-/** Answers questions about one game's seats. Lists come as JSON bytes, kept until what they show changes. */
+/** Answers questions about one game's seats. */
 @Injectable()
-@Dependencies(Viewpoints, Boards)
+@Dependencies(Viewpoints, Boards, Answers)
 export class SeatFinder {
-  #answers = new LRUCache({
-    max: 2000,
-    maxSize: 12 * 1024 * 1024,
-    sizeCalculation: ({ json }) => json.length,
-  });
-
-  constructor(viewpoints, boards) {
+  constructor(viewpoints, boards, answers) {
     this.viewpoints = viewpoints;
     this.boards = boards;
+    this.answers = answers;
   }
 
   async listingsJson(viewer, gameId, { sectionId, quantity, cursor }) {
     const { view, game, board } = await this.#open(viewer, gameId);
-    return this.#remember(['listings', gameId, sectionId, quantity, cursor], view, board, () => {
+    const question = ['listings', gameId, sectionId, quantity, cursor];
+    return this.answers.remember(question, view, board.version, () => {
       const label = view.catalog.section(game, sectionId)?.label;
       const listings = sectionId
         ? board.listings.filter((each) => each.sectionLabel === label)
@@ -42,7 +38,7 @@ export class SeatFinder {
 
   async sectionsJson(viewer, gameId, quantity) {
     const { view, venue, board } = await this.#open(viewer, gameId);
-    return this.#remember(['sections', gameId, quantity], view, board, () =>
+    return this.answers.remember(['sections', gameId, quantity], view, board.version, () =>
       wholeList(sectionPrices(selling(board.listings, quantity), view, venue, quantity)),
     );
   }
@@ -57,15 +53,5 @@ export class SeatFinder {
     const game = view.game(gameId);
     const board = isOnSale(game, view.now) ? await this.boards.of(gameId) : CLOSED_BOARD;
     return { view, game, board, venue: view.catalog.venues.get(game.venueId) };
-  }
-
-  #remember(question, view, board, answer) {
-    const key = JSON.stringify([...question, view.feeTerms.feeWaived]);
-    const version = `${board.version} ${view.catalog.version} ${view.today}`;
-    const known = this.#answers.get(key);
-    if (known?.version === version) return known.json;
-    const json = Buffer.from(JSON.stringify(answer()));
-    this.#answers.set(key, { version, json });
-    return json;
   }
 }

@@ -13,6 +13,7 @@ import { StaleSet } from './stale-set.js';
 @Injectable()
 @Dependencies(Database, Changes)
 export class Tallies {
+  #version = 0;
   #stale = new StaleSet((tallies) => this.#refresh(tallies));
   #tallies = new LRUCache({
     max: 2000,
@@ -34,11 +35,11 @@ export class Tallies {
     changes.on('missed', () => this.#tallies.clear());
   }
 
-  /** For each game, its `{quantityAvailable, pricePerTicketCents, count}`s; none while it is not on sale. */
+  /** Each game's `offers`, as `{quantityAvailable, pricePerTicketCents, count}`; none unless it is on sale. */
   async of(games, now) {
     const tallies = games.map((game) => (isOnSale(game, now) ? this.#tallies.memo(game.id) : { offers: [] }));
     await this.#stale.catchUp();
-    return tallies.map(({ offers }) => offers);
+    return { offers: tallies.map(({ offers }) => offers), version: this.#version };
   }
 
   async #refresh(tallies) {
@@ -49,5 +50,6 @@ export class Tallies {
       [tallies.map(({ gameId }) => gameId)],
     );
     for (const tally of tallies) tally.offers = offers.filter(({ gameId }) => gameId === tally.gameId);
+    this.#version += 1;
   }
 }

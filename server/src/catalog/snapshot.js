@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { millis } from '@beehive-seats/core/time';
 import { sectionIdOf } from '@beehive-seats/core/venues';
 import { invalidInput } from '../http/api-error.js';
 import { Config } from './config.entity.js';
@@ -21,7 +20,7 @@ const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 /** Whether the game is still to be played. Its listings and watches last as long as this holds. */
 export const isUpcoming = (game, now) =>
-  game.status === 'postponed' || (game.status === 'scheduled' && millis(now) < millis(game.startsAt));
+  game.status === 'postponed' || (game.status === 'scheduled' && now.getTime() < game.startsAt.getTime());
 
 /** The catalog at one moment, in the API's shapes. Requests share it, so nothing may change it. */
 class Snapshot {
