@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useIsNarrow } from '../theme';
 import { Button } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
 
 export function ActionBar({ caption, amount, ...buttonProps }) {
   const styles = useStyles();
+  const narrow = useIsNarrow();
   return (
     <Row justify="space-between" style={styles.bar}>
       <View accessible style={styles.total}>
@@ -16,7 +17,7 @@ export function ActionBar({ caption, amount, ...buttonProps }) {
           {amount}
         </Text>
       </View>
-      <Button round {...buttonProps} style={styles.button} />
+      <Button round compact={narrow} {...buttonProps} style={styles.button} />
     </Row>
   );
 }
@@ -24,7 +25,7 @@ export function ActionBar({ caption, amount, ...buttonProps }) {
 const useStyles = makeStyles(({ colors, spacing, shadows }) => ({
   bar: {
     minHeight: 72,
-    paddingLeft: spacing.xxl,
+    paddingLeft: spacing.xl,
     paddingRight: 10,
     paddingVertical: spacing.sm,
     borderRadius: 36,
@@ -34,5 +35,5 @@ const useStyles = makeStyles(({ colors, spacing, shadows }) => ({
     boxShadow: shadows.floating,
   },
   total: { maxWidth: '58%' },
-  button: { flexShrink: 1 },
+  button: { flexShrink: 1, minHeight: 50 },
 }));

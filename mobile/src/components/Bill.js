@@ -4,10 +4,10 @@ import { Divider } from './Divider';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function Bill({ rows, total, note, style }) {
+export function Bill({ rows, total, note }) {
   const styles = useStyles();
   return (
-    <Card style={[styles.bill, style]}>
+    <Card style={styles.bill}>
       {rows.map(({ label, value, tone }) => (
         <Row key={label} accessible gap="md">
           <Text tone="secondary" style={styles.label}>

@@ -9,12 +9,12 @@ const CALLED_OFF = { postponed: 'Postponed', cancelled: 'Game canceled' };
 // With less room than this, as with large text, the trailing part drops below the words.
 const MIN_WORDS_WIDTH = 84;
 
-export function GameSummary({ game, title = gameTitle(game), detail, trailing, style, children }) {
+export function GameSummary({ game, title = gameTitle(game), detail, trailing, children }) {
   const { fontScale } = useWindowDimensions();
-  const separator = useIsNarrow() && trailing ? '\n' : ' · ';
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const calledOff = CALLED_OFF[game.status];
   return (
-    <Row gap="md" justify="flex-end" wrap style={style}>
+    <Row gap="md" justify="flex-end" wrap>
       <DateTile date={game.startsAt} />
       <View style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
         <Text variant="strong" weight="bold">

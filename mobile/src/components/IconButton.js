@@ -2,22 +2,16 @@ import { makeStyles, withAlpha } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, label, tone = 'default', selected, disabled, style, children, ...props }) {
+export function IconButton({ icon, label, tone = 'default', disabled, children, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       {...props}
-      style={[
-        styles.button,
-        tone === 'onTeam' && styles.onTeam,
-        selected && styles.selected,
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, tone === 'onTeam' && styles.onTeam, disabled && styles.disabled]}
     >
-      <Icon name={icon} size={21} tone={selected ? 'onAccent' : tone} />
+      <Icon name={icon} size={21} tone={tone} />
       {children}
     </Touchable>
   );
@@ -35,6 +29,5 @@ const useStyles = makeStyles(({ colors, radius, touchTarget }) => ({
     backgroundColor: colors.card,
   },
   onTeam: { borderWidth: 0, backgroundColor: withAlpha(colors.onAccent, 0.28) },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   disabled: { opacity: 0.4 },
 }));

@@ -20,10 +20,12 @@ export function OfflineBanner() {
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   banner: {
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.inset,
     backgroundColor: withAlpha(colors.warning, 0.12),
   },
 }));

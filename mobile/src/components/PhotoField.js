@@ -9,7 +9,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function PhotoField({ label, hint, value, onChange, error, style }) {
+export function PhotoField({ label, hint, value, onChange, error }) {
   const styles = useStyles();
   const { photoPicker } = useServices();
   const [pickerError, setPickerError] = useState(null);
@@ -25,7 +25,7 @@ export function PhotoField({ label, hint, value, onChange, error, style }) {
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={pickerError ?? error} style={style}>
+    <FieldFrame label={label} hint={hint} error={pickerError ?? error}>
       {value ? (
         <>
           <Image

@@ -76,5 +76,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    backgroundColor: colors.page,
   },
 }));

@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leading, actions }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const large = variant === 'tab' && !onBack;
+  const large = variant === 'tab';
   const besideLogo = useIsNarrow() ? 'heading' : 'title';
   const largeVariant = leading ? besideLogo : 'display';
   const align = large ? 'left' : 'center';

@@ -20,8 +20,8 @@ export function Sheet({ visible, title, onClose, footer, children }) {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+        <Scrim onPress={onClose} />
         <SlideIn from={80} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Text role="heading" aria-level={2} variant="title" style={styles.title}>
@@ -40,7 +40,7 @@ export function Sheet({ visible, title, onClose, footer, children }) {
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     marginTop: spacing.xxxl,

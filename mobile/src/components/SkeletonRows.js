@@ -3,9 +3,9 @@ import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 import { Stack } from './Stack';
 
-export function SkeletonRows({ count = 4, tile = true, style }) {
+export function SkeletonRows({ count = 4, tile = true }) {
   return (
-    <Stack style={style}>
+    <Stack>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md">

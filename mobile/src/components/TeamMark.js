@@ -2,6 +2,6 @@ import { HexagonIcon } from './HexagonIcon';
 import { SPORT_ICONS } from './sportIcons';
 
 /** A team's sport on its color. The marketplace is independent, so it shows no team logos. */
-export function TeamMark({ team, size = 40 }) {
-  return <HexagonIcon icon={SPORT_ICONS[team.sport]} tone="onTeam" color={team.color} size={size} />;
+export function TeamMark({ team }) {
+  return <HexagonIcon icon={SPORT_ICONS[team.sport]} tone="onTeam" color={team.color} size={40} />;
 }

@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function Text({ variant = 'body', tone = 'default', weight, align, style, ...props }) {
   const { tones, fonts } = useTheme();

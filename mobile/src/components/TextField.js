@@ -13,9 +13,7 @@ export function TextField({
   hint,
   icon,
   prefix,
-  trailing,
   secureTextEntry,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -38,10 +36,7 @@ export function TextField({
           cursorColor={colors.accentText}
           secureTextEntry={secureTextEntry && !revealed}
           {...inputProps}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
@@ -57,7 +52,6 @@ export function TextField({
             <Icon name={revealed ? 'eye-off-outline' : 'eye-outline'} tone="secondary" />
           </Touchable>
         )}
-        {trailing}
       </Row>
     </FieldFrame>
   );
