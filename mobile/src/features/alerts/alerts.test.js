@@ -68,6 +68,19 @@ describe('a tapped alert', () => {
     expect(onNotification).toHaveBeenCalledTimes(1);
   });
 
+  test('asks before it closes an unsent message', async () => {
+    const app = await renderApp({ user: aUser(), route: ['Feedback', { screen: 'home' }] });
+    await fill('Your message', 'Half a thought');
+
+    await app.tapNotification(SALE);
+    await press('Keep editing');
+    expect(stack()).toEqual(['Tabs', 'Feedback']);
+
+    await app.tapNotification(SALE);
+    await press('Discard');
+    expect(stack()).toEqual(['Tabs', 'Order']);
+  });
+
   test('shows its order to a signed-out user once they sign in', async () => {
     const user = aUser();
     const app = await renderApp({

@@ -1,5 +1,4 @@
 import { formatAgo } from '@beehive-seats/core/time';
-import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { IconBadge } from '../../../components/IconBadge';
 import { Row } from '../../../components/Row';
@@ -7,7 +6,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../store/useNow';
 import { makeStyles, withAlpha } from '../../../theme';
-import { showSubjectOf } from '../openAlert';
+import { openAlert } from '../openAlert';
 
 const BADGES = {
   sale: { icon: 'tag-check', tone: 'good' },
@@ -32,13 +31,9 @@ const BADGES = {
 
 export function AlertRow({ alert, isNew }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const age = formatAgo(alert.createdAt, useNow());
   return (
-    <Card
-      onPress={() => navigation.dispatch(showSubjectOf(alert))}
-      style={[styles.card, isNew && styles.new]}
-    >
+    <Card onPress={() => openAlert(alert)} style={[styles.card, isNew && styles.new]}>
       <Row gap="md" align="flex-start">
         <IconBadge icon="bell" {...BADGES[alert.type]} />
         <Stack gap="xs" grow>

@@ -5,7 +5,7 @@ import { useIsOffline } from '../../../store/useIsOffline';
 import { useLiveNotifications } from '../../../store/useLive';
 import { useMe } from '../../auth/useMe';
 import { registerForPush, selectPushStatus } from '../alertsSlice';
-import { openTappedAlert } from '../openAlert';
+import { openNotification } from '../openAlert';
 
 /** Registers this phone for alerts, shows them and opens the tapped ones. Mount it once navigation is ready. */
 export function PushAlerts() {
@@ -23,7 +23,7 @@ export function PushAlerts() {
     if (alert.push) push.show(alert);
   });
 
-  useEffect(() => push.onNotification(openTappedAlert), [push]);
+  useEffect(() => push.onNotification(openNotification), [push]);
 
   return null;
 }
