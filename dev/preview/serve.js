@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { build, createServer, mergeConfig, preview } from 'vite';
+import { build, createLogger, createServer, mergeConfig, preview } from 'vite';
 import { viteConfig } from './viteConfig.js';
 
 // The app calls its own origin, so the API needs no CORS.
@@ -15,10 +15,21 @@ const handleOf = (server) => ({
   close: () => server.close(),
 });
 
+/** Closing a tab drops its socket, which Vite's proxy would report with a stack trace each time. */
+function quietLogger() {
+  const logger = createLogger('warn');
+  const isDroppedSocket = (options) => ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+  return {
+    ...logger,
+    error: (message, options) => isDroppedSocket(options) || logger.error(message, options),
+  };
+}
+
 /** Serves the app from source. It reloads on every edit unless `PREVIEW_HMR` is 0. */
 export async function startPreview({ port, apiUrl }) {
   const server = await createServer({
     ...viteConfig('development'),
+    customLogger: quietLogger(),
     // Previews that run side by side would overwrite each other's bundled dependencies.
     cacheDir: path.join(import.meta.dirname, `../../node_modules/.vite/preview-${port}`),
     server: { ...listening({ port, apiUrl }), hmr: process.env.PREVIEW_HMR !== '0' },

@@ -9,16 +9,16 @@ function onStorage(listener) {
 
 const useStored = (key) => useSyncExternalStore(onStorage, () => localStorage.getItem(key));
 
-export function AlertControls({ onRestart }) {
+export function AlertControls({ restartApp }) {
   const refused = useStored(STORAGE_KEYS.pushRefused) === 'true';
   const lastAlert = useStored(STORAGE_KEYS.lastAlert);
 
-  function restartWith(key, value) {
-    localStorage.setItem(key, value);
-    // The browser tells only the other windows.
-    window.dispatchEvent(new Event('storage'));
-    onRestart();
-  }
+  const restartWith = (key, value) =>
+    restartApp(() => {
+      localStorage.setItem(key, value);
+      // The browser tells only the other windows.
+      window.dispatchEvent(new Event('storage'));
+    });
 
   return (
     <Section title="Alerts">

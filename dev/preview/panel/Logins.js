@@ -2,13 +2,14 @@ import { tokenStore } from '../services/tokenStore.js';
 import { request } from './devApi.js';
 import { ActionButton, List, Section } from './parts.js';
 
-export function Logins({ logins, onSignedIn }) {
+export function Logins({ logins, restartApp }) {
   async function signIn({ email, password }) {
     const { token } = await request('/api/sessions', { email, password });
-    await tokenStore.save(token);
-    // What the app saved belongs to the user before. The deletions finish once the restart lets go of it.
-    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
-    onSignedIn();
+    await restartApp(async () => {
+      await tokenStore.save(token);
+      // What the app saved belongs to the user before.
+      for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
+    });
   }
 
   return (

@@ -13,7 +13,17 @@ export function Workbench() {
   const phone = useRef(null);
   const [server, refresh] = useDevServer();
 
-  const restartApp = () => phone.current.contentWindow.location.replace('/');
+  const load = (url) =>
+    new Promise((resolve) => {
+      phone.current.addEventListener('load', resolve, { once: true });
+      phone.current.contentWindow.location.replace(url);
+    });
+
+  async function restartApp(whileClosed) {
+    await load('about:blank');
+    await whileClosed();
+    await load('/');
+  }
 
   function showNewTime() {
     // The app reads the server's clock when it refetches, which it does on coming back to the foreground.
@@ -35,7 +45,7 @@ export function Workbench() {
         {server ? (
           <div className="columns">
             <div>
-              <Logins logins={server.logins} onSignedIn={restartApp} />
+              <Logins logins={server.logins} restartApp={restartApp} />
               <TestNumbers title="Test cards" numbers={server.cards} />
               <TestNumbers title="Test bank accounts" numbers={server.banks} />
             </div>
@@ -43,7 +53,7 @@ export function Workbench() {
               <ClockControls now={server.now} onMoved={showNewTime} />
               <Texts texts={server.texts} />
               <Payments payments={server.payments} />
-              <AlertControls onRestart={restartApp} />
+              <AlertControls restartApp={restartApp} />
             </div>
           </div>
         ) : (
