@@ -50,6 +50,26 @@ test('rows, the map and the schedule go by the all-in price each', async ({ serv
   expect(await countOnHome()).toBe(before + 4);
 });
 
+test('a section’s page follows its changes, and starts with the row that the map carries', async ({
+  server,
+  seller,
+  game,
+  listing,
+}) => {
+  async function expectSection(ids) {
+    const rows = await rowsOf(seller, game, `quantity=1&sectionId=${section(7)}`);
+    const { items } = await seller.ok.get(`/api/games/${game.id}/sections?quantity=1`);
+    expect([idsOf(rows), items.map(({ first }) => first)]).toEqual([ids, rows.slice(0, 1)]);
+  }
+  await expectSection([listing.id]);
+  const other = await server.list(seller, game, { pricePerTicketCents: 6000 });
+  await expectSection([listing.id, other.id]);
+  await reprice(seller, other, 4000);
+  await expectSection([other.id, listing.id]);
+  for (const { id } of [listing, other]) await seller.ok.delete(`/api/listings/${id}`);
+  await expectSection([]);
+});
+
 test('pages skip and repeat no row while earlier rows sell', async ({ server, seller, buyer, game }) => {
   const listings = await Promise.all(
     seats(110).map((n) =>

@@ -2,8 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { selectActiveRows } from '../listings/listing-queries.js';
 import { StaleSet } from './stale-set.js';
 
-/** One game's active listings, in memory. `version` changes whenever they do. */
+const NONE = { version: 'none', listings: [] };
+
+export const EMPTY_BOARD = { all: NONE, section: () => NONE };
+
+/**
+ * One game's active listings, in memory. `all` and each `section(label)` are `{listings, version}`, and the
+ * version changes only when those listings do.
+ */
 export class Board {
+  all = NONE;
+  #sections = new Map();
   #listings = new Map();
   #changes = new StaleSet((changes) => this.#refresh(changes));
 
@@ -13,8 +22,8 @@ export class Board {
     this.noteChange({});
   }
 
-  get listings() {
-    return [...this.#listings.values()];
+  section(label) {
+    return this.#sections.get(label) ?? NONE;
   }
 
   get size() {
@@ -43,9 +52,19 @@ export class Board {
   }
 
   async #replace(ids, condition, value) {
-    const listings = await selectActiveRows(this.database, condition, [value]);
-    for (const id of ids) this.#listings.delete(id);
-    for (const listing of listings) this.#listings.set(listing.id, listing);
-    this.version = randomUUID();
+    const fresh = await selectActiveRows(this.database, condition, [value]);
+    const stale = ids.flatMap((id) => this.#listings.get(id) ?? []);
+    for (const { id } of stale) this.#listings.delete(id);
+    for (const listing of fresh) this.#listings.set(listing.id, listing);
+    this.#regroup(new Set([...stale, ...fresh].map(({ sectionLabel }) => sectionLabel)));
+  }
+
+  #regroup(labels) {
+    const version = randomUUID();
+    this.all = { version, listings: [...this.#listings.values()] };
+    for (const label of labels) this.#sections.set(label, { version, listings: [] });
+    for (const listing of this.all.listings) {
+      if (labels.has(listing.sectionLabel)) this.section(listing.sectionLabel).listings.push(listing);
+    }
   }
 }

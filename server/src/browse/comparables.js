@@ -1,11 +1,11 @@
 const FEWEST_TO_COMPARE = 3;
 
 /** What sellers ask in one zone of the chart, or null where too few do for it to mean anything. */
-export function comparables(listings, { sections }, zone) {
+export function comparables(board, { sections }, zone) {
   if (!zone) return null;
-  const labels = new Set(sections.filter((section) => section.zone === zone).map(({ label }) => label));
-  const prices = listings
-    .filter(({ sectionLabel }) => labels.has(sectionLabel))
+  const prices = sections
+    .filter((section) => section.zone === zone)
+    .flatMap(({ label }) => board.section(label).listings)
     .map(({ pricePerTicketCents }) => pricePerTicketCents)
     .sort((one, other) => one - other);
   if (prices.length < FEWEST_TO_COMPARE) return null;

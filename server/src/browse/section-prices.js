@@ -1,13 +1,16 @@
-/** The count and lowest all-in price of each section of the chart that has listings, in the chart's order. */
-export function sectionPrices(listings, view, { sections }, quantity) {
-  const byLabel = new Map(sections.map(({ label }) => [label, []]));
-  for (const listing of listings) byLabel.get(listing.sectionLabel)?.push(listing);
+import { firstInOrder, thatSell } from './row-order.js';
 
-  return sections
-    .map(({ id, label }) => ({
+/** Each section of the chart that has listings. Its `first` row lets the app answer a tap without waiting. */
+export function sectionPrices(board, view, { sections }, quantity) {
+  return sections.flatMap(({ id, label }) => {
+    const listings = thatSell(board.section(label).listings, quantity);
+    if (listings.length === 0) return [];
+    const [first] = firstInOrder(1, listings, view, { quantity });
+    return {
       sectionId: id,
-      listingCount: byLabel.get(label).length,
-      lowest: view.lowestPrice(byLabel.get(label), quantity),
-    }))
-    .filter(({ listingCount }) => listingCount > 0);
+      listingCount: listings.length,
+      lowest: view.lowestPrice(listings, quantity),
+      first: view.row(first.listing, quantity),
+    };
+  });
 }
