@@ -40,6 +40,10 @@ export const viteConfig = (mode) => ({
   plugins: [reactNativeSource],
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    // Our transform adds this import after Vite's scan. Found late, it would load React twice on a first run.
+    include: ['react/jsx-runtime'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
   build: { rolldownOptions: { moduleTypes } },
 });
