@@ -23,6 +23,10 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {

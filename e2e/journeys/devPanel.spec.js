@@ -10,6 +10,8 @@ test('on a wide window the dev panel switches users, shows codes and moves the c
   await server.newSeller(seller);
   const page = await openApp({ viewport: { width: 1280, height: 900 } });
   const app = page.frameLocator('iframe');
+  // The build rewrites `light-dark()`, which loses every color unless the CSS declares its color schemes.
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(241, 243, 246)');
 
   for (const { label, email } of [buyer, seller]) {
     const restarted = page.waitForResponse('**/push-token');
