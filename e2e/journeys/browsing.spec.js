@@ -82,3 +82,19 @@ test('an open game catches up on what it missed while its connection was down', 
   await server.list(seller, game, { sectionLabel: '112' });
   await expect(rows(page)).toHaveCount(2);
 });
+
+test('a row opens with its bill after the signal is lost', async ({ server, openApp }) => {
+  const game = await server.newGame();
+  await server.list(await server.newSeller(), game);
+  const page = await openApp();
+  const fee = page.waitForEvent('requestfinished', (request) => request.url().endsWith('/api/config'));
+  await page.goto(`/games/${game.id}`);
+  await fee;
+  await expect(rows(page)).toHaveCount(1);
+
+  await page.context().setOffline(true);
+  await rows(page).tap();
+
+  await expect(shown(page, '$108.00')).toHaveCount(2);
+  await expect(page.getByRole('button', { name: 'Buy 2 tickets' })).toBeDisabled();
+});

@@ -1,28 +1,39 @@
 import { useMemo } from 'react';
 import { usePagedList } from '../../api/pagedList';
-import { useGetGameListingsInfiniteQuery, useLoadedGameListings } from './browseApi';
+import {
+  useGetGameListingsInfiniteQuery,
+  useGetSectionPricesQuery,
+  useLoadedGameListings,
+} from './browseApi';
 
-/**
- * A game's rows under its filters. Until a section's own page arrives, its rows are picked out of those
- * loaded for the whole game: both lists are in the same order, so the page only adds to them.
- */
+// Every list is in the same order, so a section's own page only adds to these rows.
+function rowsKnownOf(sectionId, wholeGame, prices) {
+  const rows = wholeGame?.items.filter((row) => row.sectionId === sectionId) ?? [];
+  const first = prices?.[sectionId]?.first;
+  return rows.length === 0 && first ? [first] : rows;
+}
+
+/** A game's rows and section prices under its filters. A section shows what is known of it while it loads. */
 export function useGameListings({ gameId, sectionId, quantity }) {
   const list = usePagedList(useGetGameListingsInfiniteQuery({ gameId, sectionId, quantity }));
   const { currentData: wholeGame } = usePagedList(useLoadedGameListings({ gameId, quantity }));
+  const prices = useGetSectionPricesQuery({ gameId, quantity });
   const loaded = list.currentData;
+  const refetch = () => Promise.all([list.refetch(), prices.refetch()]);
 
   const rows = useMemo(
-    () => loaded?.items ?? wholeGame?.items.filter((row) => row.sectionId === sectionId) ?? [],
-    [loaded, wholeGame, sectionId],
+    () => loaded?.items ?? rowsKnownOf(sectionId, wholeGame, prices.currentData),
+    [loaded, sectionId, wholeGame, prices.currentData],
   );
 
   return {
     rows,
-    total: loaded?.total,
-    complete: Boolean(loaded) && !list.hasNextPage,
+    // The last quantity's prices stay on the map while the new ones load, so that it doesn't blink.
+    prices: prices.isError ? prices.currentData : prices.data,
+    complete: loaded ? !list.hasNextPage : wholeGame?.nextCursor === null,
     error: list.isFetching ? undefined : list.error,
     loadMore: list.loadMore,
-    refetch: list.refetch,
-    retry: loaded ? list.loadMore : () => list.refetch(),
+    refetch,
+    retry: loaded ? list.loadMore : refetch,
   };
 }

@@ -9,6 +9,8 @@ export function useRowAnchoring() {
   const [headerInView, setHeaderInView] = useState(true);
   return {
     maintainVisibleContentPosition: { disabled: headerInView },
+    // The list looks for the row being read only among those it has drawn: about four either way.
+    drawDistance: 500,
     onScroll: ({ nativeEvent }) => setHeaderInView(nativeEvent.contentOffset.y < headerHeight.current),
     onHeaderLayout({ nativeEvent }) {
       headerHeight.current = nativeEvent.layout.height;

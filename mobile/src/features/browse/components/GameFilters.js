@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { WatchButton } from '../../watches/components/WatchButton';
 import { QuantityFilter } from './QuantityFilter';
 
-export function GameFilters({ gameId, section, quantity, onClearSection, onChangeQuantity }) {
+export const GameFilters = memo(function GameFilters({
+  gameId,
+  section,
+  quantity,
+  onClearSection,
+  onChangeQuantity,
+}) {
   return (
     <View style={styles.filters}>
       <QuantityFilter value={quantity} onChange={onChangeQuantity} />
@@ -19,7 +26,7 @@ export function GameFilters({ gameId, section, quantity, onClearSection, onChang
       <WatchButton gameId={gameId} sectionId={section?.id} style={styles.watch} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

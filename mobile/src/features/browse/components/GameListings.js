@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
@@ -8,7 +8,7 @@ import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { makeStyles } from '../../../theme';
 import { SeatMap } from '../../seatMap/components/SeatMap';
 import { useVenue } from '../../seatMap/useVenue';
-import { primeListing, useGetSectionPricesQuery } from '../browseApi';
+import { primeListing } from '../browseApi';
 import { useGameListings } from '../useGameListings';
 import { useRowAnchoring } from '../useRowAnchoring';
 import { GameFilters } from './GameFilters';
@@ -28,17 +28,19 @@ export function GameListings({ game, firstSectionId, now }) {
   const gameId = game.id;
   const section = venue.sections.find(({ id }) => id === chosenId);
   const sectionId = section?.id;
+  // After a tap the rows are drawn first, and the chips a frame later.
+  const chipSection = useDeferredValue(section);
   const listings = useGameListings({ gameId, sectionId, quantity });
-  const prices = useGetSectionPricesQuery({ gameId, quantity });
-  const refresh = usePullToRefresh(() => Promise.all([listings.refetch(), prices.refetch()]));
+  const refresh = usePullToRefresh(listings.refetch);
 
   const toggleSection = useCallback(
     ({ id }) => setChosenId((chosen) => (chosen === id ? undefined : id)),
     [],
   );
+  const clearSection = useCallback(() => setChosenId(undefined), []);
 
   function clearFilters() {
-    setChosenId(undefined);
+    clearSection();
     setQuantity(undefined);
   }
 
@@ -63,7 +65,6 @@ export function GameListings({ game, firstSectionId, now }) {
       data={listings.rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      drawDistance={250}
       onEndReached={listings.loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
@@ -74,17 +75,12 @@ export function GameListings({ game, firstSectionId, now }) {
               Start time to be announced. Tickets are good for whenever it is.
             </Notice>
           )}
-          <SeatMap
-            venue={venue}
-            selectedId={sectionId}
-            prices={prices.isError ? prices.currentData : prices.data}
-            onSelect={toggleSection}
-          />
+          <SeatMap venue={venue} selectedId={sectionId} prices={listings.prices} onSelect={toggleSection} />
           <GameFilters
             gameId={gameId}
-            section={section}
+            section={chipSection}
             quantity={quantity}
-            onClearSection={() => setChosenId(undefined)}
+            onClearSection={clearSection}
             onChangeQuantity={setQuantity}
           />
         </Stack>

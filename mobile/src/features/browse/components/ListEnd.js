@@ -6,12 +6,12 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme';
 
 /** What follows the last row: more on the way, a failure to fetch them, or the count of them all. */
-export function ListEnd({ listings: { rows, total, complete, error, retry }, narrowed }) {
+export function ListEnd({ listings: { rows, complete, error, retry }, narrowed }) {
   const { colors, spacing } = useTheme();
   if (complete) {
     return (
       <Text variant="caption" tone="secondary" align="center">
-        {`${countOf(total, 'listing')} · every price includes the fee`}
+        {`${countOf(rows.length, 'listing')} · every price includes the fee`}
       </Text>
     );
   }

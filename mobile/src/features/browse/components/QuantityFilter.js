@@ -1,6 +1,6 @@
 import { MAX_QUANTITY } from '@beehive-seats/core/seats';
 import { countOf } from '@beehive-seats/core/wording';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Chip } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -8,7 +8,7 @@ import { QuantityChips } from './QuantityChips';
 
 const QUANTITIES = [undefined, ...Array.from({ length: MAX_QUANTITY }, (_, index) => index + 1)];
 
-export const QuantityFilter = memo(function QuantityFilter({ value, onChange }) {
+export function QuantityFilter({ value, onChange }) {
   const [open, setOpen] = useState(false);
 
   function choose(quantity) {
@@ -32,4 +32,4 @@ export const QuantityFilter = memo(function QuantityFilter({ value, onChange }) 
       )}
     </>
   );
-});
+}

@@ -3,7 +3,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useLiveGame } from '../../../store/useLive';
 import { useNow } from '../../../store/useNow';
-import { useGetGameQuery } from '../../catalog/catalogApi';
+import { useGetConfigQuery, useGetGameQuery } from '../../catalog/catalogApi';
 import { BrowseSkeleton } from '../components/BrowseSkeleton';
 import { GameListings } from '../components/GameListings';
 import { SalesClosed } from '../components/SalesClosed';
@@ -13,6 +13,8 @@ export function GameScreen({ route }) {
   const query = useGetGameQuery(gameId);
   const now = useNow();
   useLiveGame(gameId);
+  // Listing needs the fee, and the signal may be gone by the time a row is tapped.
+  useGetConfigQuery();
 
   return (
     <Screen

@@ -15,7 +15,6 @@ const UPPER = aRow({
   pricePerTicketCents: 1999,
 });
 
-const pageOf = (rows) => listOf(rows, { total: rows.length });
 const shownPlaces = () =>
   screen.queryAllByTestId('listing-row').map((row) => within(row).getByText(/^Section/).props.children);
 
@@ -25,9 +24,9 @@ const openGame = ({ rows = [LOWER, UPPER], game = GAME, answers, ...options } = 
     answers: {
       'GET /games/g1': game,
       'GET /games/g1/listings': ({ params: { sectionId } }) =>
-        pageOf(rows.filter((row) => !sectionId || row.sectionId === sectionId)),
+        listOf(rows.filter((row) => !sectionId || row.sectionId === sectionId)),
       'GET /games/g1/sections': listOf(
-        rows.map((row) => ({ sectionId: row.sectionId, listingCount: 1, lowest: row })),
+        rows.map((row) => ({ sectionId: row.sectionId, listingCount: 1, lowest: row, first: row })),
       ),
       ...answers,
     },
@@ -58,17 +57,33 @@ it('filters by a tapped section before its page has loaded, and clears on a seco
   await screen.findByText('Section 112 · Row 3');
   let answerSection;
   app.answers['GET /games/g1/listings'] = ({ params }) =>
-    params.sectionId ? new Promise((resolve) => (answerSection = resolve)) : pageOf([LOWER, UPPER]);
+    params.sectionId ? new Promise((resolve) => (answerSection = resolve)) : listOf([LOWER, UPPER]);
 
   fireEvent.press(screen.getByTestId('section-7'));
   await waitFor(() => expect(answerSection).toBeDefined());
   expect(shownPlaces()).toEqual(['Section 7 · Row 12']);
 
-  await act(async () => answerSection(pageOf([LOWER, aRow({ id: 'l3', row: '20' })])));
+  await act(async () => answerSection(listOf([LOWER, aRow({ id: 'l3', row: '20' })])));
   await screen.findByText('Section 7 · Row 20');
 
   fireEvent.press(screen.getByTestId('section-7'));
   expect(await screen.findByText('Section 112 · Row 3')).toBeOnTheScreen();
+});
+
+it('shows the first row of a section that is beyond the loaded pages, also offline', async () => {
+  const app = await openGame({
+    answers: {
+      'GET /games/g1/listings': ({ params }) =>
+        params.cursor ? NO_ANSWER : listOf([LOWER], { nextCursor: 'next' }),
+    },
+  });
+  await screen.findByText('Price each, with fee');
+  await app.setOffline(true);
+
+  fireEvent.press(screen.getByTestId('section-112'));
+
+  await screen.findByText('There may be more seats');
+  expect(shownPlaces()).toEqual(['Section 112 · Row 3']);
 });
 
 it('offers the sections as a list, with the lowest price of those that have seats', async () => {
@@ -82,7 +97,7 @@ it('offers the sections as a list, with the lowest price of those that have seat
 
 it('asks for a quantity, and offers everything again when nobody has that many', async () => {
   await openGame({
-    answers: { 'GET /games/g1/listings': ({ params }) => pageOf(params.quantity === 4 ? [] : [LOWER]) },
+    answers: { 'GET /games/g1/listings': ({ params }) => listOf(params.quantity === 4 ? [] : [LOWER]) },
   });
   fireEvent.press(await screen.findByRole('button', { name: 'How many' }));
   fireEvent.press(screen.getByRole('radio', { name: '4 tickets' }));
@@ -109,7 +124,7 @@ it('offers a retry when the seats take too long', async () => {
   const app = await openGame({ answers: { 'GET /games/g1/listings': NO_ANSWER } });
   await screen.findByText('We couldn’t load the seats');
 
-  app.answers['GET /games/g1/listings'] = pageOf([LOWER]);
+  app.answers['GET /games/g1/listings'] = listOf([LOWER]);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Section 7 · Row 12')).toBeOnTheScreen();
@@ -126,7 +141,7 @@ it('opens a row offline, with buying turned off', async () => {
   expect(screen.getByText('Reconnect to buy')).toBeOnTheScreen();
 });
 
-it('draws the chart that staff have replaced the bundled one with', async () => {
+it('draws the chart that staff have replaced the bundled one with, offline too', async () => {
   const section = {
     id: `${GAME.venueId}:T1`,
     label: 'T1',
@@ -141,10 +156,18 @@ it('draws the chart that staff have replaced the bundled one with', async () => 
     chartSvg: '<svg></svg>',
     sections: [section],
   };
-  await openGame({ game: { ...GAME, chartVersion: 1 }, answers: { [`GET /venues/${GAME.venueId}`]: chart } });
+  const app = await openGame({
+    game: { ...GAME, chartVersion: 1 },
+    answers: { [`GET /venues/${GAME.venueId}`]: chart },
+  });
 
   await screen.findByTestId('section-T1');
 
+  await app.setOffline(true);
+  await app.restart();
+  await app.navigate('Game', { gameId: 'g1' });
+
+  await screen.findByTestId('section-T1');
   expect(screen.queryByTestId('section-7')).toBeNull();
   expect(screen.queryByText('Approximate layout')).toBeNull();
 });

@@ -1,6 +1,5 @@
 import { formatGameStart, gameTitle, isOnSale } from '@beehive-seats/core/games';
 import { formatPlace } from '@beehive-seats/core/wording';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
@@ -50,12 +49,10 @@ export function ListingScreen({ navigation, route }) {
         {() => (
           <>
             <ListingNotice game={listing.game} offer={offer} gameOnSale={isOnSale(listing.game, now)} />
-            <ListingMap listing={listing} />
+            <ListingMap listing={listing} action={forSale && <WatchButton listingId={listing.id} />} />
             {offer.price && (
               <>
-                <ListingBadges listing={listing}>
-                  {forSale && <WatchButton listingId={listing.id} style={styles.watch} />}
-                </ListingBadges>
+                <ListingBadges listing={listing} />
                 <QuantityCard
                   listing={listing}
                   quantities={offer.quantities}
@@ -86,7 +83,3 @@ export function ListingScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  watch: { marginLeft: 'auto' },
-});

@@ -59,7 +59,9 @@ export const Chart = memo(function Chart({ venue, prices, selected, onPress }) {
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${venue.width} ${venue.height}`}>
-      <G fontFamily={fonts.semiBold}>{scenery}</G>
+      <G fill={colors.textSecondary} fontFamily={fonts.semiBold}>
+        {scenery}
+      </G>
       <G stroke={colors.card} strokeWidth={aisle} strokeLinejoin="round">
         {venue.sections.map((section) => (
           <SectionShape key={section.id} section={section} fill={fillOf(section)} onPress={onPress} />

@@ -17,9 +17,9 @@ const Caption = (props) => <Text variant="small" tone="secondary" {...props} />;
 
 /**
  * A venue's chart with `selectedId` highlighted. `onSelect(section)` makes it a picker, and `prices`
- * (`{ listingCount, lowest }` by section id) tints the sections that have seats.
+ * (`{ listingCount, lowest }` by section id) tints the sections that have seats. `action` sits beside the caption.
  */
-export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSelect }) {
+export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSelect, action }) {
   const styles = useStyles();
   const { justPanned, ...zoom } = useZoom();
   const [listOpen, setListOpen] = useState(false);
@@ -76,6 +76,7 @@ export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSele
             {zoomButtons}
           </>
         )}
+        {action}
       </Row>
       {listOpen && (
         <SectionSheet
@@ -93,7 +94,7 @@ export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSele
 const useStyles = makeStyles(({ spacing }) => ({
   body: { padding: spacing.xs, paddingTop: spacing.sm },
   chart: { flex: 1, maxWidth: 520 },
-  aside: { marginRight: spacing.xs },
+  aside: { alignSelf: 'flex-start', marginRight: spacing.xs },
   footer: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: spacing.sm },
   captions: { flex: 1 },
 }));
