@@ -1,5 +1,5 @@
 /** Each alert type and the toggle that silences its push. Null: it is about money at risk, and always shows. */
-export const ALERT_TOGGLES = {
+const ALERT_TOGGLES = {
   sale: 'sales',
   transfer_due: 'sales',
   order_completed: 'sales',

@@ -13,3 +13,5 @@ export const TEST_BANKS = [
   { number: '000111111113', label: 'Refuses payouts', outcome: 'refused' },
   { number: '000111111116', label: 'Bounces after a day', outcome: 'bounced' },
 ];
+
+export const bankThat = (outcome) => TEST_BANKS.find((bank) => bank.outcome === outcome).number;

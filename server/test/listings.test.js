@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@beehive-seats/core/time';
 import { expect } from 'vitest';
+import { atOnce } from './support/at-once.js';
 import { allPages, edit, idsOf, refusalOf, reprice, rowsOf, test } from './support/shared-server.js';
 
 const pathOf = (listing) => `/api/listings/${listing.id}`;
@@ -145,9 +146,7 @@ test('it waits out a postponement and expires on a cancellation', async ({
 
 test('a seller’s list is soonest first, and their past latest first', async ({ server, seller }) => {
   const games = [await server.newGame({ startsIn: 2 * HOUR }), await server.newGame({ startsIn: HOUR })];
-  const [later, sooner] = await Promise.all(
-    games.map((game) => Promise.all(Array.from({ length: 26 }, () => server.list(seller, game)))),
-  );
+  const [later, sooner] = await Promise.all(games.map((game) => atOnce(26, () => server.list(seller, game))));
   const inOrder = [...idsOf(sooner).sort(), ...idsOf(later).sort()];
   const mine = async (past) => idsOf(await allPages(seller, `/api/me/listings?past=${past}`));
   expect([await mine(false), await mine(true)]).toEqual([inOrder, []]);

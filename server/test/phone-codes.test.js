@@ -1,6 +1,7 @@
 import { MINUTE, SECOND, after } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { apiClient } from '../../dev/server/api-client.js';
+import { atOnce } from './support/at-once.js';
 import { startTestServer } from './support/test-server.js';
 
 let server;
@@ -76,7 +77,7 @@ test('a resend waits 30 seconds, and simultaneous ones send one text', async () 
   await server.advance(29 * SECOND);
   expect(await ask(fan, phone)).toMatchObject(refusal(429, 'resend_too_soon', { retryAfterSeconds: 1 }));
   await server.advance(SECOND);
-  const answers = await Promise.all(Array.from({ length: 4 }, () => ask(fan, phone)));
+  const answers = await atOnce(4, () => ask(fan, phone));
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 429, 429, 429]);
   expect(server.texts.sent.filter(({ to }) => to === phone)).toHaveLength(2);
   expect((await enter(fan, await server.lastCode(phone))).status).toBe(200);
@@ -118,9 +119,7 @@ test('thirty simultaneous guesses on two servers get five attempts', async () =>
   const twin = await server.startTwin();
   const { fan, code } = await awaitingCode();
   const clients = [fan, apiClient(twin.url, fan.token)];
-  const answers = await Promise.all(
-    Array.from({ length: 30 }, (_, index) => enter(clients[index % 2], otherThan(code))),
-  );
+  const answers = await atOnce(30, (index) => enter(clients[index % 2], otherThan(code)));
   await twin.stop();
   expect(answers.map(({ body }) => body.code).sort()).toEqual([
     ...Array(26).fill('phone_locked'),

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { apiClient } from '../../dev/server/api-client.js';
 import { LIMITS } from '../src/limits/limits.js';
+import { atOnce } from './support/at-once.js';
 import { tablesHolding } from './support/stored-text.js';
 import { photoForm, uploadPhoto } from './support/photos.js';
 import { startTestServer } from './support/test-server.js';
@@ -18,14 +19,13 @@ afterAll(() => server.close());
 // Every window starts afresh at midnight UTC.
 beforeEach(() => server.advance(DAY - (server.clock.now() % DAY)));
 
-const times = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 const countWith = (status, answers) => answers.filter((answer) => answer.status === status).length;
 
 test.each(['an account', 'an unknown email'])('%s gets ten wrong sign-ins, across servers', async (who) => {
   const { email } = who === 'an account' ? await server.signUp() : { email: 'nobody@example.com' };
   const twin = await server.startTwin();
   const guests = [server.guest, apiClient(twin.url)];
-  const answers = await times(16, (index) =>
+  const answers = await atOnce(16, (index) =>
     guests[index % 2].post('/api/sessions', { email, password: 'wrong' }),
   );
   await twin.stop();
@@ -36,7 +36,7 @@ test.each(['an account', 'an unknown email'])('%s gets ten wrong sign-ins, acros
 test('right sign-ins don’t count, and a lockout ends when it said it would', async () => {
   const { email, password } = await server.signUp();
   const signIn = (typed) => server.guest.post('/api/sessions', { email, password: typed });
-  await times(9, () => signIn('wrong'));
+  await atOnce(9, () => signIn('wrong'));
   expect([(await signIn(password)).status, (await signIn(password)).status]).toEqual([201, 201]);
   expect((await signIn('wrong')).status).toBe(401);
 
@@ -54,8 +54,8 @@ test('right sign-ins don’t count, and a lockout ends when it said it would', a
 
 test('a session can’t be used to guess its account’s password', async () => {
   const fan = await server.newBuyer();
-  await times(5, () => fan.put('/api/me/password', { currentPassword: 'wrong', password: 'another horse' }));
-  await times(5, () => fan.post('/api/me/phone', { phone: '3855550100', password: 'wrong' }));
+  await atOnce(5, () => fan.put('/api/me/password', { currentPassword: 'wrong', password: 'another horse' }));
+  await atOnce(5, () => fan.post('/api/me/phone', { phone: '3855550100', password: 'wrong' }));
   expect(await fan.post('/api/me/phone', { phone: '3855550100', password: fan.password })).toMatchObject(
     TOO_MANY,
   );
@@ -63,7 +63,7 @@ test('a session can’t be used to guess its account’s password', async () => 
 
 test('a number gets ten codes an hour, whoever asks', async () => {
   const ask = async () => (await server.signUp()).post('/api/me/phone', { phone: '3855550101' });
-  const answers = await times(12, ask);
+  const answers = await atOnce(12, ask);
   expect([countWith(200, answers), countWith(429, answers)]).toEqual([10, 2]);
   await server.advance(HOUR);
   expect((await ask()).status).toBe(200);
@@ -84,9 +84,9 @@ test('an account gets fifteen codes a day, and the last still works after a refu
 
 test('photos and feedback are limited by account', async () => {
   const [fan, neighbor] = [await server.signUp(), await server.signUp()];
-  await times(19, () => fan.post('/api/photos', new FormData()));
+  await atOnce(19, () => fan.post('/api/photos', new FormData()));
   await uploadPhoto(fan);
-  await times(10, () => fan.ok.post('/api/feedback', FEEDBACK));
+  await atOnce(10, () => fan.ok.post('/api/feedback', FEEDBACK));
   expect(await fan.post('/api/photos', photoForm('one more'))).toMatchObject(TOO_MANY);
   expect(await fan.post('/api/feedback', FEEDBACK)).toMatchObject(TOO_MANY);
   expect((await neighbor.post('/api/feedback', FEEDBACK)).status).toBe(201);

@@ -1,5 +1,6 @@
 import { inDenver } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { atOnce } from './support/at-once.js';
 import { startTestServer } from './support/test-server.js';
 
 let server, staff;
@@ -39,7 +40,7 @@ test('a preview saves nothing, and importing twice changes nothing', async () =>
 });
 
 test('one file imported five times at once adds its game once', async () => {
-  const plans = await Promise.all(Array.from({ length: 5 }, () => save('byu-football', 'Rice,2027-10-09,')));
+  const plans = await atOnce(5, () => save('byu-football', 'Rice,2027-10-09,'));
   expect(plans.flatMap(({ added }) => added)).toHaveLength(1);
 });
 

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { TEST_BANKS } from '../../dev/payments/test-numbers.js';
+import { bankThat } from '../../dev/payments/test-numbers.js';
 import { aCompletedSale, aSale, aVerification, anAnsweredReport } from './support/staff-cases.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -107,7 +107,7 @@ test('a failed payout waits, with the reason, until a retry pays it', async () =
 });
 
 test('a payout to a closed account leaves the queue when the seller fixes their bank', async () => {
-  const bank = TEST_BANKS.find(({ outcome }) => outcome === 'refused').number;
+  const bank = bankThat('refused');
   const { order, seller } = await aCompletedSale(server, { bank });
   await decide(order, 'retry-payout');
   expect(await itemsFor(order)).toMatchObject([{ kind: 'failed_payout' }]);

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { atOnce } from './support/at-once.js';
 import { uploadPhoto } from './support/photos.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -55,7 +56,7 @@ test('it takes a real team and the sender’s own photo', async () => {
 
 test('one account can have ten in review', async () => {
   const { send } = await newHolder();
-  const answers = await Promise.all(Array.from({ length: 11 }, (_, index) => send({ row: `${index + 1}` })));
+  const answers = await atOnce(11, (index) => send({ row: `${index + 1}` }));
   expect(answers.filter(({ status }) => status !== 201)).toMatchObject([
     { body: { code: 'too_many_pending' } },
   ]);

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, after } from '@beehive-seats/core/time';
 import { TEST_BANKS, TEST_CARDS } from '../../../dev/payments/test-numbers.js';
+import { atOnce } from './at-once.js';
 
 const STARTS = [40 * MINUTE, 3 * HOUR, 6 * HOUR, 30 * HOUR, 4 * DAY];
-const times = (count, make) => Promise.all(Array.from({ length: count }, make));
 
 /** Buyers, sellers and staff who act at random. Each move resolves to the API's answers. */
 export async function openMarket(server, { pick, random }) {
-  const fans = await times(6, () => server.newSeller());
+  const fans = await atOnce(6, () => server.newSeller());
   const staff = await server.newStaff();
   const fan = (id) => fans.find((each) => each.id === id);
   const anyOf = async (sql) => pick(await server.database.rows(sql));
@@ -16,7 +16,8 @@ export async function openMarket(server, { pick, random }) {
   const anyListing = (status) => anyOf(`SELECT * FROM listings WHERE status = '${status}' ORDER BY "row"`);
   const anyOrder = (where) => anyOf(`SELECT * FROM orders WHERE ${where} ORDER BY "row", seats, created_at`);
   const anyPrice = () => 100 + Math.floor(random() * 30_000);
-  const perhapsTwice = (send) => times(pick([1, 1, 2]), send);
+  const perhapsTwice = (send) => atOnce(pick([1, 1, 2]), send);
+  const requestFor = (...purchase) => server.orderRequest(...purchase).catch(() => null);
   let rowNumber = 0;
 
   async function list() {
@@ -39,8 +40,38 @@ export async function openMarket(server, { pick, random }) {
     const [buyer, key] = [pick(fans), randomUUID()];
     const card = (random() < 0.8 ? TEST_CARDS[0] : pick(TEST_CARDS)).number;
     const quantity = { any: 1, pairs: 2, all: listing.quantityAvailable }[listing.splitRule];
-    const request = await server.orderRequest(buyer, listing, { quantity, card }).catch(() => null);
+    const request = await requestFor(buyer, listing, { quantity, card });
     return request && perhapsTwice(() => server.checkOut(buyer, request, key));
+  }
+
+  // The losers' cards are authorized before they find the seats gone.
+  async function rush() {
+    const listing = await anyListing('active');
+    if (!listing) return list();
+    const buyers = fans.filter(({ id }) => id !== listing.sellerId).slice(0, 3);
+    const requests = await Promise.all(buyers.map((buyer) => requestFor(buyer, listing)));
+    return Promise.all(
+      buyers.flatMap((buyer, index) => (requests[index] ? server.checkOut(buyer, requests[index]) : [])),
+    );
+  }
+
+  // Chance alone almost never ends an order while its capture has no answer.
+  async function cancelDuringCapture() {
+    const game = await server.newGame();
+    const listing = await server.list(pick(fans), game).catch(() => null);
+    const buyer = pick(fans);
+    const request = listing && (await requestFor(buyer, listing));
+    if (!request) return null;
+    await server.payments.configure({
+      faults: [
+        { method: 'capture', fault: pick(['lost-answer', 'lost-answer', 'timeout']) },
+        { method: 'find', fault: 'timeout' },
+      ],
+    });
+    return [
+      await server.checkOut(buyer, request),
+      await staff.patch(`/api/staff/games/${game.id}`, { status: 'cancelled' }),
+    ];
   }
 
   async function actOnOrder() {
@@ -84,7 +115,9 @@ export async function openMarket(server, { pick, random }) {
 
   const weighted = [
     [list, 4],
-    [buy, 10],
+    [buy, 8],
+    [rush, 1],
+    [cancelDuringCapture, 1],
     [actOnOrder, 24],
     [decide, 3],
     [editListing, 2],

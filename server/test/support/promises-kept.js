@@ -1,11 +1,17 @@
+const KEEPS_ITS_SEATS = `(
+  status NOT IN ('cancelled', 'refunded') OR transfer_sent_at IS NOT NULL OR received_at IS NOT NULL)`;
+
 const QUERIES = {
   'a seat is sold twice': `
     SELECT listing_id FROM orders, unnest(seats) seat
-    WHERE status NOT IN ('cancelled', 'refunded') OR transfer_sent_at IS NOT NULL OR received_at IS NOT NULL
+    WHERE ${KEEPS_ITS_SEATS}
     GROUP BY listing_id, seat HAVING count(*) > 1`,
   'a seat in an order is still on offer': `
     SELECT o.id FROM orders o JOIN listings l ON l.id = o.listing_id
     WHERE o.status NOT IN ('cancelled', 'refunded') AND o.seats && l.seats_left`,
+  'a listing’s seats do not add up': `
+    SELECT id FROM listings l WHERE status IN ('active', 'paused', 'sold') AND (as_listed->>'quantity')::int <>
+      cardinality(seats_left) + (SELECT coalesce(sum(quantity), 0) FROM orders WHERE listing_id = l.id AND ${KEEPS_ITS_SEATS})`,
   'fee credits do not add up': `
     SELECT id FROM users WHERE fee_credit_count <> (
       SELECT count(*) FILTER (WHERE seller_fault) - count(*) FILTER (WHERE fee_waived AND cancel_reason IS NULL)

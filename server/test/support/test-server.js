@@ -8,7 +8,7 @@ import { startDevServer } from '../../../dev/server/dev-server.js';
 import { Database } from '../../src/platform/database.service.js';
 
 // 10:00 in Denver, with most of the bundled Jazz and Mammoth seasons still to come.
-export const TEST_START = '2027-01-08T17:00:00.000Z';
+const TEST_START = '2027-01-08T17:00:00.000Z';
 
 /**
  * The real server on a database of its own, with a clock that stands at `now` until it is moved.
