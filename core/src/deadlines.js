@@ -22,18 +22,24 @@ function confirmBy(order, game) {
   return new Date(Math.min(placed + confirmWindow(startOf(game) - placed), startOf(game)));
 }
 
-function transferBy(order, game) {
-  const agreed = millis(order.confirmedAt ?? order.confirmByAt ?? order.createdAt);
+const agreedAt = (order) => millis(order.confirmedAt ?? order.confirmByAt ?? order.createdAt);
+const capturedSlowly = (order) =>
+  Boolean(order.capturedAt) && millis(order.capturedAt) - agreedAt(order) > PROMPT_CAPTURE;
+
+/** The game's start shortens the seller's window, but never to before `promised`. */
+function transferBy(order, game, promised = 0) {
   // The seller is only asked once the card is charged, so a slow provider must not use up their time.
-  const delayed = order.capturedAt && millis(order.capturedAt) - agreed > PROMPT_CAPTURE;
-  const from = delayed ? millis(order.capturedAt) : agreed;
+  const from = capturedSlowly(order) ? millis(order.capturedAt) : agreedAt(order);
   const stillGameDay = order.gameDay && game.status !== 'postponed' && isGameDay(game, order.createdAt);
-  return new Date(
-    stillGameDay
-      ? Math.min(from + GAME_DAY_TRANSFER_WINDOW, startOf(game))
-      : Math.min(from + TRANSFER_WINDOW, startOf(game) - TRANSFER_BEFORE_START),
-  );
+  const [window, latest] = stillGameDay
+    ? [GAME_DAY_TRANSFER_WINDOW, startOf(game)]
+    : [TRANSFER_WINDOW, startOf(game) - TRANSFER_BEFORE_START];
+  return new Date(Math.min(from + window, Math.max(latest, promised)));
 }
+
+/** The charge came so late that the seller had less than even the game-day window. */
+export const captureLeftTooLittleTime = (order) =>
+  capturedSlowly(order) && order.transferByAt - order.capturedAt < GAME_DAY_TRANSFER_WINDOW;
 
 const reportBy = (game) => (game.status === 'postponed' ? null : new Date(startOf(game) + GAME_LENGTH));
 
@@ -45,12 +51,10 @@ export function timingOfNewOrder({ game, confirmedToday, now }) {
   return { ...order, transferByAt: transferBy(order, game), reportByAt: reportBy(game) };
 }
 
-/** The seller's own confirmation, or the capture, starts the transfer clock. */
-export function restartTransferClock(order, { game, now }) {
-  const transferByAt = transferBy(order, game);
-  // A game moved earlier has already been given its grace, which stands.
-  return transferByAt > now ? { transferByAt } : {};
-}
+/** The seller's confirmation, or the capture, starts the transfer clock. The grace of a moved game stands. */
+export const restartTransferClock = (order, { game }) => ({
+  transferByAt: transferBy(order, game, order.transferByAt),
+});
 
 /** After a game moves, no deadline is pulled closer than its grace, so nobody misses one unwarned. */
 export function rescheduleDeadlines(order, { game, now }) {

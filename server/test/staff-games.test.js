@@ -59,10 +59,11 @@ test('only a change of time or status raises the revision, and a no-op is not ev
 test.each(['postponed', 'final'])('a new start makes a %s game scheduled again', async (status) => {
   const game = await server.newGame();
   await edit(game, { status });
+  const revision = await revisionOf(game);
 
   expect(await edit(game, { startsAt: game.startsAt })).toMatchObject({ status });
   expect(await edit(game, { startsAt: '2027-06-01' })).toMatchObject({ status: 'scheduled' });
-  expect(await revisionOf(game)).toBe(2);
+  expect(await revisionOf(game)).toBe(revision + 1);
 });
 
 test('a canceled game stays canceled', async () => {

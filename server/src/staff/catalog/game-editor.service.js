@@ -5,6 +5,7 @@ import { CLOCK } from '../../platform/tokens.js';
 import { differences } from '../differences.js';
 import { StaffLog } from '../log/staff-log.service.js';
 
+const AS_SCHEDULED = ['scheduled', 'final'];
 const STAYS_CANCELLED = new ApiError(
   409,
   'game_cancelled',
@@ -42,7 +43,9 @@ export class GameEditor {
 
     const revised = moved || change.to.status;
     if (revised && game.status === 'cancelled') throw STAYS_CANCELLED;
-    const revision = revised && { revision: game.revision + 1, revisedAt: this.clock.now() };
+    // That a game was played as scheduled is no news to its orders.
+    const onlyEnded = !moved && [game.status, change.to.status].every((each) => AS_SCHEDULED.includes(each));
+    const revision = revised && !onlyEnded && { revision: game.revision + 1, revisedAt: this.clock.now() };
     await tx.of(Game).update(game.id, { ...change.to, ...revision });
     await this.log.record(tx, staff, 'game.edit', game.id, change);
     tx.announce('catalog', { gameId: game.id });
