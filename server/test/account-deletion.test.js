@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { TEST_BANKS, TEST_CARDS } from '../../dev/payments/test-numbers.js';
+import { TEST_CARDS, bankThat } from '../../dev/payments/test-numbers.js';
 import { uploadPhoto } from './support/photos.js';
 import { tablesHolding } from './support/stored-text.js';
 import { startTestServer } from './support/test-server.js';
@@ -14,8 +14,6 @@ beforeAll(async () => {
   game = await server.newGame({ startsIn: 30 * DAY });
 });
 afterAll(() => server.close());
-
-const bankThat = (outcome) => TEST_BANKS.find((bank) => bank.outcome === outcome).number;
 
 async function newOffer({ seller: sellerAccount, buyer: buyerAccount } = {}) {
   const [seller, buyer] = await Promise.all([server.newSeller(sellerAccount), server.newBuyer(buyerAccount)]);
@@ -154,8 +152,8 @@ describe.each([
 
 test('deleting erases the person, and leaves the ledger and the other side’s history', async () => {
   const { seller, buyer, order } = await newSale({
-    seller: { displayName: 'Zebulon Quill', email: 'zebulon@example.com', bank: bankThat('slow') },
-    buyer: { displayName: 'Yolanda Marsh', email: 'yolanda@example.com' },
+    seller: { displayName: 'Goneseller Test', email: 'goneseller@example.com', bank: bankThat('slow') },
+    buyer: { displayName: 'Gonebuyer Test', email: 'gonebuyer@example.com' },
   });
   const unsold = await server.list(seller, game);
   const photo = await uploadPhoto(seller);
@@ -167,12 +165,12 @@ test('deleting erases the person, and leaves the ledger and the other side’s h
   });
   await seller.ok.post('/api/feedback', { screen: 'account', text: 'Goodbye' });
   await seller.ok.post('/api/me/phone', { phone: '+13855550199', password: seller.password });
-  await buyer.ok.put('/api/sessions/current/push-token', { token: 'yolanda-phone' });
+  await buyer.ok.put('/api/sessions/current/push-token', { token: 'gonebuyer-phone' });
   await buyer.ok.post('/api/watches', { gameId: game.id });
   await server.guest.ok.post('/api/password-resets', { email: buyer.email });
   await server.act(seller, order, 'mark-sent');
   await server.act(buyer, order, 'report');
-  await server.act(seller, order, 'answer-report', { note: 'Sent by Zebulon', photoId: photo.id });
+  await server.act(seller, order, 'answer-report', { note: 'Sent by Goneseller', photoId: photo.id });
   await server.act(buyer, order, 'receive');
   await server.advance(DAY);
   const readLedger = () => server.database.rows('SELECT * FROM ledger_entries ORDER BY id');
@@ -187,10 +185,10 @@ test('deleting erases the person, and leaves the ledger and the other side’s h
   await expectDeleted(buyer);
 
   const traces = [
-    'Zebulon',
-    'zebulon',
-    'Yolanda',
-    'yolanda',
+    'Goneseller',
+    'goneseller',
+    'Gonebuyer',
+    'gonebuyer',
     seller.phone,
     buyer.phone,
     '+13855550199',
@@ -220,4 +218,18 @@ test('the email, the number and the seats are free for a new account', async () 
   const again = await server.newSeller({ email });
   expect((await again.post('/api/me/phone', { phone, password })).status).toBe(200);
   expect((await server.list(again, game, { row: listing.row })).seats).toEqual(listing.seats);
+});
+
+test('a payout that bounces after the seller has left can still be traced', async () => {
+  const { seller, buyer, order } = await newSale({ seller: { bank: bankThat('bounced') } });
+  const { payoutAccountId } = await seller.ok.get('/api/me');
+  await server.act(buyer, order, 'receive');
+  await expectDeleted(seller);
+  await server.advance(DAY);
+
+  const { items } = await staff.ok.get('/api/staff/queue');
+  expect(items.find(({ id }) => id === order.id)).toMatchObject({
+    kind: 'failed_payout',
+    note: expect.stringContaining(payoutAccountId),
+  });
 });

@@ -11,7 +11,7 @@ const NOBODY = {
   role: 'fan',
   phoneE164: null,
   phoneVerifiedAt: null,
-  payoutAccountId: null,
+  // `payoutAccountId` stays: if a bank sends a payout back later, the provider can still find whose it is.
   payoutStatus: 'none',
   bankLabel: null,
 };

@@ -6,6 +6,7 @@ export const userView = (user) => ({
   role: user.role,
   phoneE164: user.phoneE164,
   phoneVerifiedAt: user.phoneVerifiedAt,
+  payoutAccountId: user.payoutAccountId,
   payoutStatus: user.payoutStatus,
   bankLabel: user.bankLabel,
   feeCreditCount: user.feeCreditCount,

@@ -29,7 +29,10 @@ export const QUEUE_KINDS = {
   },
   failed_payout: {
     commands: onOrder('retry-payout'),
-    sql: `SELECT o.id, o.game_id, o.seller_id, p.created_at, p.amount_cents, ${lastFailure('payout', 'o.id')}, NULL::uuid
+    sql: `SELECT o.id, o.game_id, o.seller_id, p.created_at, p.amount_cents,
+                 concat(${lastFailure('payout', 'o.id')}, (
+                   SELECT ' The seller deleted their account; the provider knows them as ' || payout_account_id
+                   FROM users WHERE id = o.seller_id AND deleted_at IS NOT NULL)), NULL::uuid
           FROM payouts p JOIN orders o ON o.id = p.order_id WHERE p.status = 'failed'`,
   },
   failed_refund: {
