@@ -28,6 +28,7 @@ test('one drop is one alert, however many watches it matches, and none for the s
   ]) {
     expect(await watch(buyer, target)).toMatchObject({
       ...target,
+      userId: buyer.id,
       lastNotifiedCents: 6000,
       lowest: { totalCents: 12800 },
     });

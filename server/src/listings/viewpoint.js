@@ -1,8 +1,9 @@
 import { feeTermsFor, priceOrder } from '@beehive-seats/core/pricing';
 import { longestRun } from '@beehive-seats/core/seats';
+import { startOfDenverDay } from '@beehive-seats/core/time';
 import { publicName } from '@beehive-seats/core/wording';
 import { found } from '../http/api-error.js';
-import { actionsOn, isConfirmedSince, startOfToday, statusOf } from './listing-rules.js';
+import { actionsOn, isConfirmedSince, statusOf } from './listing-rules.js';
 
 const isCheaper = (one, other) => (one.eachCents - other.eachCents || one.totalCents - other.totalCents) < 0;
 
@@ -18,7 +19,7 @@ export class Viewpoint {
   }
 
   get today() {
-    return (this.#today ??= startOfToday(this.now));
+    return (this.#today ??= startOfDenverDay(this.now));
   }
 
   game(gameId) {
@@ -54,6 +55,7 @@ export class Viewpoint {
   row(listing, quantity) {
     return {
       id: listing.id,
+      sellerId: listing.sellerId,
       gameId: listing.gameId,
       sectionId: this.sectionId(listing),
       sectionLabel: listing.sectionLabel,
@@ -65,6 +67,7 @@ export class Viewpoint {
       perks: listing.perks,
       seasonVerified: listing.seasonVerified,
       confirmedToday: this.isConfirmed(listing),
+      confirmedTodayAt: listing.confirmedTodayAt,
       seller: {
         id: listing.sellerId,
         displayName: publicName(listing.displayName),
@@ -79,9 +82,7 @@ export class Viewpoint {
     const game = this.game(listing.gameId);
     return {
       ...this.row(listing, listing.quantityAvailable || listing.asListed.quantity),
-      sellerId: listing.sellerId,
       status: statusOf(listing, game, this.now),
-      confirmedTodayAt: listing.confirmedTodayAt,
       priceHistory: listing.priceHistory,
       asListed: listing.asListed,
       createdAt: listing.createdAt,

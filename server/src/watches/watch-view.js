@@ -2,7 +2,7 @@ import { isOnSale } from '@beehive-seats/core/games';
 
 // The lowest asking price for each quantity is enough to find the lowest all-in price.
 const WATCHES = `
-  SELECT w.id, w.game_id, w.listing_id, w.last_notified_cents, l."row",
+  SELECT w.id, w.user_id, w.game_id, w.listing_id, w.last_notified_cents, l."row",
          coalesce(w.section_label, l.section_label) AS section_label,
          ARRAY(
            SELECT json_build_object(
