@@ -114,10 +114,10 @@ test('rows follow their seller’s name, sales and season seats', async ({
   expect(await badges()).toEqual([true, false]);
   expect((await buyer.ok.get(`/api/listings/${hockey.id}`)).seasonVerified).toBe(false);
 
-  await seller.ok.patch('/api/me', { displayName: 'Maria de la Cruz' });
+  await seller.ok.patch('/api/me', { displayName: 'Renamed de la Test' });
   await server.act(buyer, await server.buy(buyer, hockey), 'receive');
   expect((await rowsOf(buyer, game))[0].seller).toMatchObject({
-    displayName: 'Maria C.',
+    displayName: 'Renamed T.',
     fulfilledSalesCount: 1,
   });
 });

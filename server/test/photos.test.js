@@ -27,9 +27,9 @@ test.each(['jpeg', 'png', 'webp'])('a %s is kept as a JPEG of at most 2048 pixel
 test('a photo is turned upright and loses its metadata', async () => {
   const sideways = blankImage(40, 20)
     .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD0: { Artist: 'Pat Lee' } })
+    .withExifMerge({ IFD0: { Artist: 'Test Fan' } })
     .jpeg();
-  expect((await sideways.toBuffer()).includes('Pat Lee')).toBe(true);
+  expect((await sideways.toBuffer()).includes('Test Fan')).toBe(true);
   const { width, height, exif, icc } = await sharp(await storedCopyOf(sideways)).metadata();
   expect({ width, height, exif, icc }).toEqual({ width: 20, height: 40 });
 });

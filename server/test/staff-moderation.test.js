@@ -89,11 +89,11 @@ test('staff can’t suspend themselves', async () => {
 });
 
 test('users are found by name, email, phone or id, and a wildcard is just text', async () => {
-  const user = await server.newBuyer({ displayName: 'Marisol Quint', email: 'mq@example.org' });
+  const user = await server.newBuyer({ displayName: 'Findable Fan', email: 'ff@example.org' });
   const find = async (search) =>
     (await staff.ok.get(`/api/staff/users?${new URLSearchParams({ search })}`)).items;
 
-  for (const search of ['sol qu', 'MQ@example', `(801) 555-${user.phone.slice(-4)}`, user.id]) {
+  for (const search of ['able fa', 'FF@example', `(801) 555-${user.phone.slice(-4)}`, user.id]) {
     expect(await find(search)).toEqual([await user.ok.get('/api/me')]);
   }
   expect(await find('%')).toEqual([]);

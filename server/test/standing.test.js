@@ -63,8 +63,8 @@ test('a game’s listings follow their seller’s name and activity', async () =
   const shown = async () => (await server.guest.ok.get(`/api/games/${ownGame.id}/listings`)).items[0].seller;
   expect((await shown()).displayName).toBe('Test S.');
 
-  await seller.ok.patch('/api/me', { displayName: 'Robin Vale' });
-  expect((await shown()).displayName).toBe('Robin V.');
+  await seller.ok.patch('/api/me', { displayName: 'Renamed Seller' });
+  expect((await shown()).displayName).toBe('Renamed S.');
   await server.advance(MINUTE);
   await seller.ok.get('/api/me');
   expect((await shown()).lastActiveAt).toBe(server.clock.now().toISOString());
