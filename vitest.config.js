@@ -16,6 +16,9 @@ export default defineConfig({
   test: {
     include: ['{core,server,dev}/**/*.test.js'],
     env: { TZ: 'UTC' },
+    // Loading Nest afresh for each file would take longer than most files' tests.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 90_000,
     hookTimeout: 90_000,
     expect: { poll: { timeout: 20_000 } },

@@ -26,6 +26,6 @@ async function start() {
 }
 
 await start().catch((error) => {
-  console.error(error.message);
+  console.error(error.cause ? `${error.message}: ${error.cause.message}` : error.message);
   process.exit(1);
 });

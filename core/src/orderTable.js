@@ -1,4 +1,9 @@
-import { ANSWER_WINDOW, rescheduleDeadlines, restartTransferClock } from './deadlines.js';
+import {
+  ANSWER_WINDOW,
+  captureLeftTooLittleTime,
+  rescheduleDeadlines,
+  restartTransferClock,
+} from './deadlines.js';
 import { after } from './time.js';
 
 export const OPEN_STATUSES = ['awaiting_seller_confirm', 'awaiting_transfer', 'transfer_sent', 'reported'];
@@ -13,7 +18,7 @@ const COMPLETES = { to: 'completed', effects: ['closeSeats', 'paySeller', 'count
 function fails(order, cancelReason, { sellerFault = false, captureDeclined = false } = {}) {
   // While a capture is in flight, its result decides between a refund and a release.
   const captureInFlight = order.status === 'awaiting_transfer' && !order.capturedAt && !captureDeclined;
-  const money = order.capturedAt ? ['refundHeld'] : captureInFlight ? [] : ['release'];
+  const money = order.capturedAt ? ['refundHeld'] : captureInFlight ? ['withdrawCapture'] : ['release'];
   return {
     to: order.capturedAt ? 'refunded' : 'cancelled',
     set: { cancelReason, sellerFault },
@@ -110,7 +115,8 @@ export const ORDER_TABLE = {
     at: 'transferByAt',
     from: ['awaiting_transfer'],
     when: captured,
-    outcome: sellerFails,
+    outcome: (order) =>
+      captureLeftTooLittleTime(order) ? fails(order, 'payment_failed') : sellerFails(order),
   },
   receive: {
     actor: 'buyer',

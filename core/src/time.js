@@ -14,7 +14,17 @@ export const millis = (instant) => new Date(instant).getTime();
 export const after = (instant, duration) => new Date(millis(instant) + duration);
 
 export const inDenver = (instant) => moment.tz(millis(instant), TIME_ZONE);
-export const denverDate = (instant) => inDenver(instant).format('YYYY-MM-DD');
+
+// The server asks for dates on every request, so these two do without a moment object.
+const offsetAt = (instant) => moment.tz.zone(TIME_ZONE).utcOffset(millis(instant)) * MINUTE;
+export const denverDate = (instant) => after(instant, -offsetAt(instant)).toISOString().slice(0, 10);
+
+/** In milliseconds. Denver's clocks change at 2 AM, so midnight has the offset of the evening before. */
+export function startOfDenverDay(instant) {
+  const eveningBefore = millis(denverDate(instant));
+  return eveningBefore + offsetAt(eveningBefore);
+}
+
 export const sameDenverDate = (one, other) => denverDate(one) === denverDate(other);
 
 /** The instant at which Denver's clocks show `date` (YYYY-MM-DD) and `time` (HH:mm). */

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HOUR, SECOND, TIME_ZONE, after, formatCountdown, formatDay, inDenver } from './time.js';
+import {
+  HOUR,
+  SECOND,
+  TIME_ZONE,
+  after,
+  denverDate,
+  formatCountdown,
+  formatDay,
+  inDenver,
+  startOfDenverDay,
+} from './time.js';
 
 test('the packed zone agrees with the runtime’s own until 2099', () => {
   const reference = new Intl.DateTimeFormat('sv', {
@@ -12,6 +22,8 @@ test('the packed zone agrees with the runtime’s own until 2099', () => {
   fc.assert(
     fc.property(anyInstant, (instant) => {
       expect(inDenver(instant).format('YYYY-MM-DD HH:mm')).toBe(reference.format(instant));
+      expect(reference.format(startOfDenverDay(instant))).toBe(`${denverDate(instant)} 00:00`);
+      expect(reference.format(instant)).toContain(denverDate(instant));
     }),
     { seed: 1, numRuns: 2000 },
   );

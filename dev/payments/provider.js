@@ -1,7 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { Pool } from 'undici';
 import { PaymentsSandbox } from './sandbox.js';
 
 const METHODS = Object.getOwnPropertyNames(PaymentsSandbox.prototype).filter(
@@ -9,10 +8,10 @@ const METHODS = Object.getOwnPropertyNames(PaymentsSandbox.prototype).filter(
 );
 
 function connectToSandbox(url) {
+  const pool = new Pool(url);
   async function call(method, body = {}) {
-    const sent = request(`${url}/${method}`, { method: 'POST' }).end(JSON.stringify(body));
-    const [response] = await once(sent, 'response');
-    const { result, error } = await json(response);
+    const response = await pool.request({ path: `/${method}`, method: 'POST', body: JSON.stringify(body) });
+    const { result, error } = await response.body.json();
     if (error) throw new Error(error);
     return result;
   }

@@ -70,9 +70,11 @@ export function addDevRoutes({ app, clock, payments, texts, settle, moveClockTo 
     return callAs(request, 'GET', '/api/me');
   });
 
-  // The preview frames these pages, which the API's own security headers would forbid.
-  fastify.get('/dev/pages/:name', { config: { helmet: { skipRoute: true } } }, async ({ params }, reply) => {
+  fastify.get('/dev/pages/:name', async ({ params }, reply) => {
     const [path, type] = found(PAGES.get(params.name), 'page');
+    // The preview frames these pages, which the API's own security headers would forbid.
+    for (const header of ['Content-Security-Policy', 'X-Frame-Options', 'Cross-Origin-Resource-Policy'])
+      reply.raw.removeHeader(header);
     return reply.type(type).send(await readFile(new URL(path, import.meta.url)));
   });
 

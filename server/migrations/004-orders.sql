@@ -86,6 +86,9 @@ CREATE TRIGGER terms_are_fixed
     service_fee_cents, fee_waived, total_cents, payment_ref ON orders
   FOR EACH ROW EXECUTE FUNCTION refuse('An order''s parties and amounts never change');
 
+CREATE TRIGGER seat_in_one_order BEFORE UPDATE OF order_id ON seat_claims
+  FOR EACH ROW WHEN (OLD.order_id <> NEW.order_id) EXECUTE FUNCTION refuse('That seat is already in an order');
+
 CREATE TABLE order_events (
   order_id uuid NOT NULL REFERENCES orders,
   id bigint GENERATED ALWAYS AS IDENTITY,

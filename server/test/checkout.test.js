@@ -42,6 +42,13 @@ describe('one key is one purchase', () => {
     expect(await moneyMoved(server)).toEqual(PAID);
   });
 
+  test('a repeat gets the very same answer', async ({ server, buyer, listing }) => {
+    const request = await server.orderRequest(buyer, listing);
+    await strike(server, 'capture timeout');
+    const first = await server.checkOut(buyer, request, 'key');
+    expect((await server.checkOut(buyer, request, 'key')).body).toEqual(first.body);
+  });
+
   test('it is required, fits no other purchase, and is its buyer’s alone', async ({
     server,
     buyer,
@@ -199,6 +206,20 @@ describe('seats', () => {
     });
     await server.act(seller, second, 'decline');
     expect(await offered()).toMatchObject({ quantityAvailable: 6, perks });
+  });
+
+  test('a buyer who was shown perks is never sold the seats without them', async ({
+    server,
+    seller,
+    buyer,
+    game,
+  }) => {
+    const listing = await server.list(seller, game, { perks: [{ type: 'club_cash', amountCents: 10000 }] });
+    const request = await server.orderRequest(buyer, listing, { quantity: 1 });
+    await server.buy(await server.newBuyer(), listing, { quantity: 1 });
+    expect(refusalOf(await server.checkOut(buyer, { ...request, expectedPerkCount: 1 }))).toBe(
+      '409 sold_out',
+    );
   });
 
   test('general admission is counted out and back', async ({ server, seller, buyer }) => {

@@ -32,6 +32,7 @@ test('PostgreSQL refuses a wrong or second payout, and any change to the books',
     [payoutPosting(-800, 800)]: 'whole payout, once',
     [payoutPosting(-10000, 9999)]: 'must balance',
     'UPDATE payouts SET amount_cents = 9200': 'never change',
+    'UPDATE seat_claims SET order_id = gen_random_uuid()': 'already in an order',
     'DELETE FROM payouts': 'never change',
     'UPDATE orders SET price_per_ticket_cents = 100, seller_amount_cents = 200, total_cents = 1000':
       'never change',

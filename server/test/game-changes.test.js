@@ -81,3 +81,36 @@ test('a deadline that passed before the game changed still counts', async ({
   await change(server, staff, game, { status: 'cancelled' });
   expect(await see(buyer, order)).toMatchObject({ cancelReason: 'seller_no_transfer', sellerFault: true });
 });
+
+test('confirming does not take back the grace of an earlier start', async ({
+  server,
+  staff,
+  seller,
+  buyer,
+}) => {
+  const game = await server.newGame({ startsIn: 8 * HOUR });
+  const order = await server.buy(buyer, await server.list(seller, game));
+  await change(server, staff, game, { startsAt: after(order.createdAt, 10 * MINUTE) });
+  await server.advance(9 * MINUTE);
+  const { transferByAt } = await server.act(seller, order, 'confirm');
+  expect(transferByAt).toBe(after(order.createdAt, 30 * MINUTE).toISOString());
+});
+
+test('marking a game final is not news of a new start', async ({ server, staff, buyer, game, sentOrder }) => {
+  await server.moveClockTo(after(game.startsAt, 2 * HOUR));
+  await change(server, staff, game, { status: 'final' });
+  expect(await alertTypesOf(buyer)).toEqual(['transfer_sent']);
+  expect(await see(buyer, sentOrder)).toMatchObject({ reportByAt: sentOrder.reportByAt });
+});
+
+test('a seller who has yet to confirm is told that a postponement does not excuse it', async ({
+  server,
+  staff,
+  seller,
+  buyer,
+}) => {
+  const game = await server.newGame({ startsIn: 3 * HOUR });
+  await server.buy(buyer, await server.list(seller, game));
+  await change(server, staff, game, { status: 'postponed' });
+  expect(server.texts.sent.at(-1).body).toMatch(/Postponed.*Confirm by Fri, Jan 8, 11:30 AM/);
+});

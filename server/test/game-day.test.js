@@ -102,6 +102,18 @@ test('the buyer may cancel until the seller confirms, and the seats go back on s
   expect((await buyer.post(`/api/orders/${again.id}/cancel`)).status).toBe(409);
 });
 
+test('seats that come back on sale are news to whoever watches the sold-out game', async ({
+  server,
+  buyer,
+  game,
+  order,
+}) => {
+  const watcher = await server.signUp();
+  await watcher.ok.post('/api/watches', { gameId: game.id });
+  await server.act(buyer, order, 'cancel');
+  expect(await alertTypesOf(watcher)).toEqual(['price_drop']);
+});
+
 test('a seller who confirmed today is not asked again', async ({ server, seller, buyer, listing }) => {
   await seller.ok.post(`/api/listings/${listing.id}/confirm-today`);
   const timing = { gameDay: true, confirmByAt: null, transferByAt: fromNow(server, 30 * MINUTE) };

@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@beehive-seats/core/time';
 import { describe, expect } from 'vitest';
+import { TEST_BANKS, bankThat } from '../../dev/payments/test-numbers.js';
 import { apiClient } from '../../dev/server/api-client.js';
+import { atOnce } from './support/at-once.js';
 import {
   PAID,
   PAID_OUT,
@@ -14,10 +16,10 @@ import {
 } from './support/sale.js';
 
 const BANKS = {
-  review: '000222222227',
-  slow: '000333333335',
-  closed: '000111111113',
-  bounces: '000111111116',
+  review: TEST_BANKS.find((bank) => bank.reviewMinutes).number,
+  slow: bankThat('slow'),
+  closed: bankThat('refused'),
+  bounces: bankThat('bounced'),
 };
 const useBank = (seller, number) => seller.ok.post('/dev/banks', { number });
 const totalsOf = async (seller) => (await seller.ok.get('/api/me/earnings')).totals;
@@ -83,9 +85,7 @@ describe('the seller gets the asking price', () => {
 
   test('once, when two servers each get the receipt many times', async ({ server, buyer, order }) => {
     const clients = [buyer, apiClient((await server.startTwin()).url, buyer.token)];
-    const answers = await Promise.all(
-      Array.from({ length: 10 }, (_, index) => clients[index % 2].post(`/api/orders/${order.id}/receive`)),
-    );
+    const answers = await atOnce(10, (index) => clients[index % 2].post(`/api/orders/${order.id}/receive`));
     expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
     expect(await moneyMoved(server)).toEqual(PAID_OUT);
   });
@@ -155,6 +155,24 @@ describe('a bank that is not ready', () => {
       expect(await payoutsOf(seller)).toMatchObject([{ status: 'paid' }]);
     },
   );
+
+  test('a sale that completes after the bank closed fails too, and says so', async ({
+    server,
+    buyer,
+    seller,
+    staff,
+    game,
+    order,
+  }) => {
+    const later = await server.buy(buyer, await server.list(seller, game));
+    await useBank(seller, BANKS.closed);
+    for (const each of [order, later]) await server.act(buyer, each, 'receive');
+    expect(await totalsOf(seller)).toMatchObject({ failed: { count: 2 }, on_its_way: { count: 0 } });
+    expect(textsTo(server, seller).filter((text) => text.includes('couldn’t pay you'))).toHaveLength(2);
+    expect((await staff.post(`/api/staff/orders/${later.id}/retry-payout`)).status).toBe(409);
+    await useBank(seller);
+    expect(await payoutsMoved(server)).toEqual(['payout 10000', 'payout 10000']);
+  });
 
   test('changing a bank takes the password; adding the first does not', async ({ buyer, seller }) => {
     expect((await buyer.ok.post('/api/me/bank')).url).toContain('/bank');

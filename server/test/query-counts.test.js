@@ -1,11 +1,15 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { DataSource } from 'typeorm';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
+import { PipelinedClient } from '../src/platform/pipelined-client.js';
 import { test } from './support/shared-server.js';
 
 test('no list makes a query for each row', async ({ server, seller, buyer, staff, game }) => {
   const counter = new AsyncLocalStorage();
-  server.app.get(DataSource).subscribers.push({ beforeQuery: () => void counter.getStore()?.push(1) });
+  const { query } = PipelinedClient.prototype;
+  vi.spyOn(PipelinedClient.prototype, 'query').mockImplementation(function (...statement) {
+    counter.getStore()?.push(statement);
+    return query.apply(this, statement);
+  });
   const lists = [
     ...['teams', 'teams/utah-jazz/games', `games/${game.id}/listings`, 'orders', 'watches'].map((path) => [
       buyer,

@@ -109,7 +109,7 @@ test('a failed payout waits, with the reason, until a retry pays it', async () =
 test('a payout to a closed account leaves the queue when the seller fixes their bank', async () => {
   const bank = bankThat('refused');
   const { order, seller } = await aCompletedSale(server, { bank });
-  await decide(order, 'retry-payout');
+  await expect(decide(order, 'retry-payout')).rejects.toThrow('no bank that can be paid');
   expect(await itemsFor(order)).toMatchObject([{ kind: 'failed_payout' }]);
 
   await seller.ok.post('/dev/banks');

@@ -8,6 +8,7 @@ export const newOrder = z.object({
   listingId: id,
   quantity,
   expectedTotalCents: z.int32('Send the total that the buyer saw, in cents.').nonnegative(),
+  expectedPerkCount: z.int32().nonnegative().optional(),
   cardToken: line(500, 'Add a card to pay with.'),
   buyerTicketEmail: email,
 });

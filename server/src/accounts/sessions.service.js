@@ -13,6 +13,10 @@ const IDLE_LIFETIME = 60 * DAY;
 const ACTIVITY_STEP = MINUTE;
 const MAX_PER_USER = 50;
 
+const WITH_USERS = `
+  SELECT users.*, sessions.id AS session_id, token_hash, last_used_at, expires_at
+  FROM sessions JOIN users ON users.id = sessions.user_id WHERE token_hash = ANY($1)`;
+
 const hashToken = (token) => hash('sha256', token);
 
 async function endWhere(tx, condition, parameters) {
@@ -36,6 +40,7 @@ export class Sessions {
   constructor(database, clock, sweeper) {
     this.database = database;
     this.clock = clock;
+    this.findSession = database.finder('tokenHash', WITH_USERS);
     sweeper.add('end idle sessions', (now) => database.transaction((tx) => endExpired(tx, now)), {
       every: MINUTE,
     });
@@ -44,14 +49,9 @@ export class Sessions {
   /** The token's user with their `sessionId`, or null. */
   async authenticate(token) {
     const now = this.clock.now();
-    const match = await this.database.row(
-      `SELECT users.*, sessions.id AS session_id, sessions.last_used_at
-       FROM sessions JOIN users ON users.id = sessions.user_id
-       WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-      [hashToken(token), now],
-    );
-    if (!match) return null;
-    const { lastUsedAt, ...viewer } = match;
+    const match = await this.findSession(hashToken(token));
+    if (!match || match.expiresAt <= now) return null;
+    const { tokenHash, lastUsedAt, expiresAt, ...viewer } = match;
     const isNoted = now - Math.min(lastUsedAt, viewer.lastActiveAt) < ACTIVITY_STEP;
     return isNoted ? viewer : this.#noteActivity(viewer, now);
   }

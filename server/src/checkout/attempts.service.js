@@ -70,13 +70,13 @@ export class Attempts {
   }
 
   /** False if a repeat of the request, or the sweep, ended the attempt first. */
-  async markPlaced(tx, { id }) {
+  async markPlaced(tx, id) {
     const sql = `UPDATE checkouts SET status = 'placed' WHERE id = $1 AND status = 'open' RETURNING id`;
     return Boolean(await tx.row(sql, [id]));
   }
 
   /** Ends an attempt that is still open, and gives it as it ended. Unless it became an order, its hold is released. */
-  fail({ id }, { refusal = EXPIRED, paymentRef }) {
+  fail(id, { refusal = EXPIRED, paymentRef }) {
     return this.database.transaction(async (tx) => {
       const ended = await tx.row(
         `UPDATE checkouts SET status = CASE WHEN status = 'open' THEN 'failed' ELSE status END,
@@ -85,7 +85,7 @@ export class Attempts {
         [id, stored(refusal)],
       );
       if (paymentRef && ended.status === 'failed')
-        await this.charges.queue(tx, 'release', { ...ended, paymentRef });
+        this.charges.queue(tx, 'release', { ...ended, paymentRef });
       return ended;
     });
   }
@@ -96,7 +96,7 @@ export class Attempts {
        RETURNING id, total_cents`,
       [after(now, -ABANDONED_AFTER), stored(EXPIRED)],
     );
-    for (const attempt of abandoned) await this.charges.queue(tx, 'release', attempt);
+    for (const attempt of abandoned) this.charges.queue(tx, 'release', attempt);
     return abandoned.length;
   }
 }

@@ -32,8 +32,10 @@ export class Checkout {
 
   /** Safe to repeat under one key, at any point and on any server: every repeat ends the same way. */
   async place(buyer, key, request) {
-    let attempt = await this.#begin(buyer, key, request);
-    if (attempt.status === 'open') attempt = await this.#pay(attempt, buyer.id, request);
+    const begun = await this.#begin(buyer, key, request);
+    const { order, attempt } =
+      begun.status === 'open' ? await this.#pay(begun, buyer.id, request) : { attempt: begun };
+    if (order) return this.orders.viewJustPlaced(order);
     if (attempt.status === 'placed') return this.orders.view(buyer, attempt.id);
     const { status, code, message, details } = attempt.refusal;
     throw new ApiError(status, code, message, details);
@@ -58,47 +60,44 @@ export class Checkout {
     return this.attempts.open(buyer.id, key, request);
   }
 
-  async #pay(attempt, buyerId, request) {
-    const {
-      status,
-      reason,
-      ref: paymentRef,
-    } = await this.provider.move('authorize', {
-      key: attempt.id,
-      reference: attempt.id,
-      amountCents: attempt.totalCents,
-      cardToken: request.cardToken,
-    });
-    if (status === 'failed') {
-      return this.attempts.fail(attempt, { refusal: new ApiError(402, 'card_declined', reason) });
-    }
+  /** Gives the `order` if this request placed it, or else the `attempt` as it ended. */
+  async #pay({ id, totalCents }, buyerId, request) {
+    const authorization = { key: id, reference: id, amountCents: totalCents, cardToken: request.cardToken };
+    const { status, reason, ref: paymentRef } = await this.provider.move('authorize', authorization);
+    const fail = async (why) => ({ attempt: await this.attempts.fail(id, why) });
+    if (status === 'failed') return fail({ refusal: new ApiError(402, 'card_declined', reason) });
 
     try {
-      const placed = await this.database.transaction(async (tx) => {
-        if (!(await this.attempts.markPlaced(tx, attempt))) return null;
-        await this.#writeOrder(tx, { id: attempt.id, buyerId, paymentRef }, request);
-        return { ...attempt, status: 'placed' };
-      });
-      return placed ?? this.attempts.fail(attempt, { paymentRef });
+      const order = await this.database.transaction((tx) =>
+        this.#writeOrder(tx, { id, buyerId, paymentRef }, request),
+      );
+      return order ? { order } : fail({ paymentRef });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      return this.attempts.fail(attempt, { refusal: error, paymentRef });
+      return fail({ refusal: error, paymentRef });
     }
   }
 
   // The terms are agreed again under locks: the price, the seats or the credit may have gone meanwhile.
   async #writeOrder(tx, payment, request) {
-    const offer = await readOffer(tx, request.listingId, { lock: true });
-    const buyer = await lockAccount(tx, payment.buyerId);
+    const [stillOpen, offer, buyer] = await Promise.all([
+      this.attempts.markPlaced(tx, payment.id),
+      readOffer(tx, request.listingId, { lock: true }),
+      lockAccount(tx, payment.buyerId),
+    ]);
+    if (!stillOpen) return null;
     const now = this.clock.now();
     requireBuyer(buyer);
     const order = {
       ...agreeTerms(offer, buyer, request, now),
       ...payment,
       code: newOrderCode(),
+      buyerName: buyer.displayName,
       buyerTicketEmail: request.buyerTicketEmail,
       listingId: offer.id,
       sellerId: offer.sellerId,
+      sellerName: offer.sellerName,
+      sellerFault: false,
       sectionLabel: offer.sectionLabel,
       row: offer.row,
       gameId: offer.gameId,
@@ -107,10 +106,10 @@ export class Checkout {
     };
 
     if (order.feeWaived) {
-      await tx.of(User).decrement({ id: buyer.id }, 'feeCreditCount', 1);
+      tx.update(User, buyer.id, { feeCreditCount: buyer.feeCreditCount - 1 });
       tx.announce('account', { userId: buyer.id });
     }
-    await takeSeats(tx, offer, order);
-    await this.flow.step(tx, order, 'place', { now });
+    takeSeats(tx, offer, order);
+    return this.flow.step(tx, order, 'place', { now });
   }
 }

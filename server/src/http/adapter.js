@@ -1,8 +1,11 @@
-import helmet from '@fastify/helmet';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LogController } from 'fastify';
+import helmet from 'helmet';
 import { sendError } from './error.filter.js';
 import { MAX_BODY_BYTES, acceptJsonBodies } from './json-body.js';
+
+// Made once; Fastify's own plugin builds it again for every request.
+const addSecurityHeaders = helmet();
 
 // The route's pattern stands in for the URL, which may hold what a user typed.
 function logRequest(request, reply, done) {
@@ -24,10 +27,9 @@ export function createAdapter({ settings, logger, clock }) {
   });
   const fastify = adapter.getInstance();
   fastify.decorateRequest('viewer', null);
-  fastify.register(helmet);
-  fastify.addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('X-Server-Time', clock.now().toISOString()).header('Cache-Control', 'no-store');
-    done();
+    addSecurityHeaders(request.raw, reply.raw, done);
   });
   fastify.addHook('onResponse', logRequest);
   acceptJsonBodies(fastify);

@@ -1,5 +1,5 @@
 import { isGameDay } from '@beehive-seats/core/games';
-import { inDenver } from '@beehive-seats/core/time';
+import { startOfDenverDay } from '@beehive-seats/core/time';
 import { isUpcoming } from '../catalog/snapshot.js';
 import { ApiError } from '../http/api-error.js';
 
@@ -13,9 +13,6 @@ export function statusOf(listing, game, now) {
   const isLive = listing.status === 'active' || listing.status === 'paused';
   return isLive && !isUpcoming(game, now) ? 'expired' : listing.status;
 }
-
-/** The millisecond at which this Denver date began. */
-export const startOfToday = (now) => inDenver(now).startOf('day').valueOf();
 
 export const isConfirmedSince = (listing, dayStart) => listing.confirmedTodayAt?.getTime() >= dayStart;
 
@@ -41,7 +38,7 @@ const ACTIONS = {
   delete: { refusal: ({ listing }) => listing.hasOpenOrder && IN_USE },
   'confirm-today': {
     refusal: ifNotConfirmable,
-    done: ({ listing, now }) => isConfirmedSince(listing, startOfToday(now)),
+    done: ({ listing, now }) => isConfirmedSince(listing, startOfDenverDay(now)),
   },
 };
 

@@ -24,31 +24,35 @@ export class OrderEffects {
   }
 
   capture(tx, order) {
-    return this.charges.queue(tx, 'capture', order);
+    this.charges.queue(tx, 'capture', order);
+  }
+
+  withdrawCapture(tx, order) {
+    return this.charges.withdrawCapture(tx, order);
   }
 
   release(tx, order) {
-    return this.charges.queue(tx, 'release', order);
+    this.charges.queue(tx, 'release', order);
   }
 
   holdMoney(tx, order, now) {
-    return post(tx, order.id, 'capture', order.totalCents, now);
+    post(tx, order.id, 'capture', order.totalCents, now);
   }
 
-  async paySeller(tx, order, now) {
-    await post(tx, order.id, 'sale', order, now);
-    await this.payouts.schedule(tx, order, now);
+  paySeller(tx, order, now) {
+    post(tx, order.id, 'sale', order, now);
+    this.payouts.schedule(tx, order, now);
   }
 
-  async refundHeld(tx, order, now) {
-    await post(tx, order.id, 'refund_due', order.totalCents, now);
-    await this.charges.queue(tx, 'refund', order);
+  refundHeld(tx, order, now) {
+    post(tx, order.id, 'refund_due', order.totalCents, now);
+    this.charges.queue(tx, 'refund', order);
   }
 
   async refundCompleted(tx, order, now) {
-    await post(tx, order.id, 'sale_reversed', order, now);
+    post(tx, order.id, 'sale_reversed', order, now);
     await this.payouts.reclaim(tx, order.id);
-    await this.charges.queue(tx, 'refund', order);
+    this.charges.queue(tx, 'refund', order);
   }
 
   /** A spent credit comes back, and a seller's fault earns one. */

@@ -41,8 +41,9 @@ export class OrderFlow {
     const { changes, effects } = planStep(before, action, { game, now, input });
     const order = { ...before, ...changes };
 
-    await (action === 'place' ? tx.of(Order).insert(order) : tx.of(Order).update(id, changes));
-    await tx.rows('INSERT INTO order_events (order_id, action, status, at) VALUES ($1, $2, $3, $4)', [
+    if (action === 'place') tx.insert(Order, order);
+    else tx.update(Order, id, changes);
+    tx.write('INSERT INTO order_events (order_id, action, status, at) VALUES ($1, $2, $3, $4)', [
       id,
       action,
       order.status,
@@ -62,7 +63,7 @@ export class OrderFlow {
     const reminder = pendingReminders(order, order.game, now).findLast(({ at }) => at <= now);
     if (reminder) await this.alerts.send(tx, reminderNotices(reminder.name, order, order.game));
     const dueAt = nextDueAt({ ...order, remindedAt: now }, order.game, now);
-    await tx.of(Order).update(orderId, { remindedAt: now, dueAt });
+    tx.update(Order, orderId, { remindedAt: now, dueAt });
   }
 
   async #recordCapture(tx, orderId, succeeded) {
@@ -70,6 +71,6 @@ export class OrderFlow {
     const stillOpen = actionsFor(order, 'provider').includes('capture');
     if (succeeded) await this.step(tx, order, stillOpen ? 'capture' : 'late-capture', { now });
     else if (stillOpen) await this.step(tx, order, 'capture-declined', { now });
-    else await this.effects.release(tx, order);
+    else this.effects.release(tx, order);
   }
 }

@@ -41,11 +41,14 @@ function gameChange({ order, game, match }) {
     game.status === 'postponed'
       ? [`Postponed: ${match}`, 'Your order stands. We’ll tell you when there’s a new date.']
       : [`New start: ${match}`, `It’s now ${formatGameStart(game)}. Your order stands.`];
-  const transferDue = order.status === 'awaiting_transfer' && order.capturedAt;
+  const sellerMust = {
+    awaiting_seller_confirm: order.confirmByAt && `Confirm by ${by(order.confirmByAt)}.`,
+    awaiting_transfer: order.capturedAt && `Transfer by ${by(order.transferByAt)}.`,
+  }[order.status];
   return [
     alert('buyer', 'game_changed', ...news),
-    transferDue
-      ? text('seller', 'game_changed', news[0], `${news[1]} Transfer by ${by(order.transferByAt)}.`)
+    sellerMust
+      ? text('seller', 'game_changed', news[0], `${news[1]} ${sellerMust}`)
       : alert('seller', 'game_changed', ...news),
   ];
 }

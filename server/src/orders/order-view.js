@@ -50,15 +50,14 @@ export function orderView(order, role, { games, teams }) {
   // The screenshot may show a barcode.
   const imageUrl = role !== 'buyer' && order.answerPhotoId ? photoUrl(order.answerPhotoId) : null;
 
-  return {
-    ...Object.fromEntries(SEEN_BY_ALL.map((field) => [field, order[field]])),
+  const view = {
     role,
     game,
     sellerName: role === 'buyer' ? publicName(order.sellerName) : order.sellerName,
     buyerName: seesBuyer ? order.buyerName : null,
     buyerTicketEmail: seesBuyer ? order.buyerTicketEmail : null,
     transfer: { ticketSystem, steps: transferSteps },
-    answer: order.answeredAt && { note: order.answerNote, imageUrl, at: order.answeredAt },
+    answer: order.answeredAt ? { note: order.answerNote, imageUrl, at: order.answeredAt } : null,
     payment: paymentOf(order),
     payout: role === 'buyer' ? null : payoutOf(order),
     timeline: order.events.map(([action, status, at]) => ({
@@ -69,4 +68,6 @@ export function orderView(order, role, { games, teams }) {
     })),
     actions: actionsFor(order, role),
   };
+  for (const field of SEEN_BY_ALL) view[field] = order[field] ?? null;
+  return view;
 }

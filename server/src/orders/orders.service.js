@@ -47,6 +47,12 @@ export class Orders {
     return this.#view(orderId, (order) => found(roleOf(viewer, order), 'order'));
   }
 
+  /** Spares checkout from reading back what it has just written. */
+  async viewJustPlaced(order) {
+    const events = [['place', order.status, order.createdAt]];
+    return orderView({ ...order, events }, 'buyer', await this.catalog.current());
+  }
+
   viewAsStaff(orderId) {
     return this.#view(orderId, () => 'staff');
   }

@@ -1,5 +1,6 @@
 import { longestRun } from '@beehive-seats/core/seats';
 import { Listing } from '../listings/listing.entity.js';
+import { queuePriceDrop } from '../listings/price-drop-job.js';
 
 const announce = (tx, { gameId, listingId }) => tx.announce('listing', { gameId, listingId });
 
@@ -8,14 +9,13 @@ const offered = (listing, seatsLeft, countChange) =>
   listing.row ? longestRun(seatsLeft).length : listing.quantityAvailable + countChange;
 
 /** Moves a new order's seats, and the perks, out of its listing, which the caller has locked. */
-export async function takeSeats(tx, listing, order) {
+export function takeSeats(tx, listing, order) {
   const seatsLeft = listing.seatsLeft.filter((seat) => !order.seats.includes(seat));
   const quantityAvailable = offered(listing, seatsLeft, -order.quantity);
-  const claimed = await tx.rows(
+  tx.write(
     `WITH taken AS (
        UPDATE listings SET seats_left = $2, quantity_available = $3, status = $4, perks = '[]' WHERE id = $1)
-     UPDATE seat_claims SET order_id = $5 WHERE listing_id = $1 AND seat = ANY($6) AND order_id IS NULL
-     RETURNING seat`,
+     UPDATE seat_claims SET order_id = $5 WHERE listing_id = $1 AND seat = ANY($6)`,
     [
       listing.id,
       seatsLeft,
@@ -25,7 +25,6 @@ export async function takeSeats(tx, listing, order) {
       order.seats,
     ],
   );
-  if (claimed.length !== order.seats.length) throw new Error('A seat on offer is already in another order');
   announce(tx, order);
 }
 
@@ -42,10 +41,8 @@ export async function returnSeats(tx, order) {
     perks: [...listing.perks, ...order.perks],
     status: order.sellerFault || listing.status === 'paused' ? 'paused' : 'active',
   });
-  await tx.rows('UPDATE seat_claims SET order_id = NULL WHERE listing_id = $1 AND order_id = $2', [
-    id,
-    order.id,
-  ]);
+  tx.write('UPDATE seat_claims SET order_id = NULL WHERE listing_id = $1 AND order_id = $2', [id, order.id]);
+  queuePriceDrop(tx, id);
   announce(tx, order);
 }
 
@@ -53,14 +50,11 @@ export async function returnSeats(tx, order) {
 export async function dropSeats(tx, order) {
   const id = order.listingId;
   if (order.sellerFault) await tx.of(Listing).update({ id, status: 'active' }, { status: 'paused' });
-  await tx.rows('DELETE FROM seat_claims WHERE listing_id = $1 AND order_id = $2', [id, order.id]);
+  tx.write('DELETE FROM seat_claims WHERE listing_id = $1 AND order_id = $2', [id, order.id]);
   announce(tx, order);
 }
 
 /** The seats are now the buyer's to list, and never again the seller's. */
-export async function closeSeats(tx, { id, listingId }) {
-  await tx.rows('UPDATE seat_claims SET sold = true WHERE listing_id = $1 AND order_id = $2', [
-    listingId,
-    id,
-  ]);
+export function closeSeats(tx, { id, listingId }) {
+  tx.write('UPDATE seat_claims SET sold = true WHERE listing_id = $1 AND order_id = $2', [listingId, id]);
 }

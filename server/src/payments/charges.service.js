@@ -17,16 +17,20 @@ export class Charges {
 
   /** Queues a 'capture', 'release' or 'refund' of the whole total of an order or a checkout. */
   queue(tx, kind, { id, totalCents, paymentRef }) {
-    return this.calls.queue(tx, { checkoutId: id, kind, amountCents: totalCents, paymentRef });
+    this.calls.queue(tx, { checkoutId: id, kind, amountCents: totalCents, paymentRef });
+  }
+
+  withdrawCapture(tx, { id }) {
+    return this.calls.withdraw(tx, id, 'capture');
   }
 
   async #recordReturn(tx, call, succeeded) {
     const { checkoutId: orderId, kind, amountCents } = call;
     if (kind === 'refund' && (succeeded || call.status === 'succeeded')) {
-      await post(tx, orderId, succeeded ? 'refund' : 'refund_returned', amountCents, this.clock.now());
+      post(tx, orderId, succeeded ? 'refund' : 'refund_returned', amountCents, this.clock.now());
     }
     if (!succeeded && call.reason !== NOT_SENT.reason) {
-      await this.calls.queue(tx, call, await this.calls.retryTime(tx, call));
+      this.calls.queue(tx, call, await this.calls.retryTime(tx, call));
     }
     const order = await tx.row('SELECT buyer_id FROM orders WHERE id = $1', [orderId]);
     if (order) tx.announce('order', { orderId, userIds: [order.buyerId] });

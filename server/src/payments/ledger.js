@@ -24,9 +24,9 @@ const POSTINGS = {
 };
 
 /** `amounts` is the order for a sale and its reversal, and cents for the rest. */
-export async function post(tx, orderId, kind, amounts, at) {
+export function post(tx, orderId, kind, amounts, at) {
   const entries = Object.entries(POSTINGS[kind](amounts)).filter(([, cents]) => cents !== 0);
-  await tx.rows(
+  tx.write(
     `INSERT INTO ledger_entries (order_id, kind, at, account, amount_cents)
      SELECT $1, $2, $3, * FROM unnest($4::text[], $5::int[])`,
     [orderId, kind, at, entries.map(([account]) => account), entries.map(([, cents]) => cents)],

@@ -1,4 +1,5 @@
 import { formatMoney } from '@beehive-seats/core/money';
+import { SECOND } from '@beehive-seats/core/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { IsNull, Not } from 'typeorm';
 import { Alerts } from '../alerts/alerts.service.js';
@@ -36,10 +37,13 @@ export class Payouts {
     this.clock = clock;
     calls.onResult('payout', (tx, call, succeeded) => this.#recordResult(tx, call, succeeded));
     sweeper.add('send payouts', (now) => database.transaction((tx) => this.#sendDue(tx, now)));
+    sweeper.add('fail payouts with no bank', () => database.transaction((tx) => this.#failBankless(tx)), {
+      every: 10 * SECOND,
+    });
   }
 
-  async schedule(tx, { id: orderId, sellerId, sellerAmountCents: amountCents }, now) {
-    await tx.of(Payout).insert({ orderId, sellerId, amountCents, sendAt: now, createdAt: now });
+  schedule(tx, { id: orderId, sellerId, sellerAmountCents: amountCents }, now) {
+    tx.insert(Payout, { orderId, sellerId, amountCents, sendAt: now, createdAt: now });
   }
 
   async sendWaiting(tx, sellerId) {
@@ -47,10 +51,14 @@ export class Payouts {
   }
 
   async retry(tx, orderId) {
-    const { affected } = await tx
-      .of(Payout)
-      .update({ orderId, status: 'failed' }, { sendAt: this.clock.now() });
-    if (!affected) throw new ApiError(409, 'action_unavailable', 'This order has no failed payout.');
+    const payout = await tx.row(
+      `UPDATE payouts SET send_at = $2 FROM users seller
+       WHERE order_id = $1 AND status = 'failed' AND seller.id = seller_id RETURNING seller.payout_status`,
+      [orderId, this.clock.now()],
+    );
+    if (payout?.payoutStatus === 'active') return;
+    const why = payout ? 'The seller has no bank that can be paid yet.' : 'This order has no failed payout.';
+    throw new ApiError(409, 'action_unavailable', why);
   }
 
   /** The completed order was refunded. A payout that has not left stops; one that has is owed back. */
@@ -67,7 +75,7 @@ export class Payouts {
       [orderId, outcome],
     );
     if (!payout) throw new ApiError(409, 'action_unavailable', 'The seller owes nothing on this order.');
-    await post(tx, orderId, `debt_${outcome}`, payout.amountCents, this.clock.now());
+    post(tx, orderId, `debt_${outcome}`, payout.amountCents, this.clock.now());
     tx.announce('order', { orderId, userIds: [payout.sellerId] });
   }
 
@@ -82,35 +90,47 @@ export class Payouts {
       [now],
     );
     for (const { orderId, sellerId, ...payout } of due) {
-      await this.calls.queue(tx, { ...payout, checkoutId: orderId, kind: 'payout' });
+      this.calls.queue(tx, { ...payout, checkoutId: orderId, kind: 'payout' });
       tx.announce('order', { orderId, userIds: [sellerId] });
     }
     return due.length;
   }
 
+  // A bank under review is worth waiting for. One that was closed needs the seller to act.
+  async #failBankless(tx) {
+    const bankless = await tx.rows(
+      `UPDATE payouts SET status = 'failed' FROM users seller
+       WHERE send_at IS NOT NULL AND status = 'scheduled' AND seller.id = seller_id AND seller.payout_status = 'none'
+       RETURNING payouts.*`,
+    );
+    for (const payout of bankless) await this.#tellSeller(tx, payout);
+    return bankless.length;
+  }
+
   async #recordResult(tx, call, succeeded) {
     const orderId = call.checkoutId;
     const payout = await tx.of(Payout).findOne({ where: { orderId }, lock: { mode: 'for_no_key_update' } });
-    const changes = succeeded ? await this.#bookPaid(tx, payout) : await this.#bookFailed(tx, payout, call);
+    const changes = succeeded ? this.#bookPaid(tx, payout) : await this.#bookFailed(tx, payout, call);
     await tx.of(Payout).update({ orderId }, changes);
-    tx.announce('order', { orderId, userIds: [payout.sellerId] });
-
-    const notice = NOTICES[changes.status]?.(formatMoney(payout.amountCents));
-    if (notice && payout.reclaim !== 'open') {
-      await this.alerts.send(tx, [{ ...notice, userId: payout.sellerId, orderId }]);
-    }
+    await this.#tellSeller(tx, { ...payout, ...changes });
   }
 
-  async #bookPaid(tx, { orderId, amountCents }) {
+  async #tellSeller(tx, { orderId, sellerId, amountCents, status, reclaim }) {
+    tx.announce('order', { orderId, userIds: [sellerId] });
+    const notice = NOTICES[status]?.(formatMoney(amountCents));
+    if (notice && reclaim !== 'open') await this.alerts.send(tx, [{ ...notice, userId: sellerId, orderId }]);
+  }
+
+  #bookPaid(tx, { orderId, amountCents }) {
     const paidAt = this.clock.now();
-    await post(tx, orderId, 'payout', amountCents, paidAt);
+    post(tx, orderId, 'payout', amountCents, paidAt);
     return { status: 'paid', paidAt };
   }
 
   async #bookFailed(tx, { orderId, amountCents, status, reclaim }, call) {
     const now = this.clock.now();
-    if (status === 'paid') await post(tx, orderId, 'payout_returned', amountCents, now);
-    if (reclaim === 'written_off') await post(tx, orderId, 'write_off_reversed', amountCents, now);
+    if (status === 'paid') post(tx, orderId, 'payout_returned', amountCents, now);
+    if (reclaim === 'written_off') post(tx, orderId, 'write_off_reversed', amountCents, now);
     // A seller who repaid a payout that then bounced is owed it again.
     const stillOwed = !reclaim || reclaim === 'settled';
     return stillOwed

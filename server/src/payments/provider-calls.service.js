@@ -36,9 +36,9 @@ export class ProviderCalls {
   }
 
   /** Does nothing if the checkout already has a call of this kind that has not failed. */
-  async queue(tx, { checkoutId, kind, amountCents, paymentRef, accountId }, notBefore) {
+  queue(tx, { checkoutId, kind, amountCents, paymentRef, accountId }, notBefore) {
     const [id, now] = [randomUUID(), this.clock.now()];
-    await tx.rows(
+    tx.write(
       `INSERT INTO provider_calls (id, checkout_id, kind, amount_cents, payment_ref, account_id, next_try_at, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
       [id, checkoutId, kind, amountCents, paymentRef, accountId, notBefore ?? after(now, TRY_LEASE), now],

@@ -2,6 +2,7 @@ import { Logger, runMigrations } from 'graphile-worker';
 import { DataSource } from 'typeorm';
 import { MIGRATIONS } from '../../migrations/index.js';
 import { ENTITIES } from './entity.js';
+import { PipelinedClient } from './pipelined-client.js';
 
 export const CONNECT_TIMEOUT_MS = 4000;
 
@@ -22,6 +23,7 @@ export async function openDataSource({ databaseUrl, databasePoolSize }, logger) 
     poolSize: databasePoolSize,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     poolErrorHandler: (error) => logger.warn({ err: error }, 'Lost a database connection'),
+    extra: { Client: PipelinedClient },
     parseInt8: true,
     installExtensions: false,
     entities: ENTITIES,

@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { DataSource } from 'typeorm';
 import { Changes } from './changes.service.js';
 import { isDeadlock } from './database-errors.js';
 import { Queries } from './queries.js';
+import { runStatement } from './statements.js';
 import { Transaction } from './transaction.js';
 
 const DEADLOCK_RETRIES = 3;
@@ -16,21 +18,35 @@ export class Database extends Queries {
     this.changes = changes;
   }
 
+  rows(sql, parameters) {
+    return this.#withConnection((client) => runStatement(client, sql, parameters));
+  }
+
+  /**
+   * Makes a function that finds one row by `key`, from `sql` that finds those of `ANY($1)`. Look-ups in the same
+   * turn of the event loop share a statement. Nothing is cached, so each sees all that committed before it.
+   */
+  finder(key, sql) {
+    const findAll = async (values) => {
+      const byKey = new Map((await this.rows(sql, [values])).map((row) => [row[key], row]));
+      return values.map((value) => byKey.get(value));
+    };
+    const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate });
+    return (value) => loader.load(value);
+  }
+
   /**
    * Runs `work(tx)` atomically, and again after a deadlock. `work` must query through `tx` alone, as waiting for
    * a second connection drains the pool, and must call no outside service.
    */
   async transaction(work, retries = DEADLOCK_RETRIES) {
-    let tx;
     try {
-      const result = await this.dataSource.transaction(async (manager) => {
-        tx = new Transaction(manager);
-        const value = await work(tx);
-        await tx.flush(this.changes.origin);
-        return value;
+      return await this.#withConnection(async (client, manager) => {
+        const tx = new Transaction(manager, client);
+        const result = await tx.run(work, this.changes.origin);
+        for (const change of tx.announcements) this.changes.deliver(change);
+        return result;
       });
-      for (const change of tx.announcements) this.changes.deliver(change);
-      return result;
     } catch (error) {
       if (isDeadlock(error) && retries > 0) return this.transaction(work, retries - 1);
       throw error;
@@ -39,5 +55,14 @@ export class Database extends Queries {
 
   onApplicationShutdown() {
     return this.dataSource.destroy();
+  }
+
+  async #withConnection(use) {
+    const runner = this.dataSource.createQueryRunner();
+    try {
+      return await use(await runner.connect(), runner.manager);
+    } finally {
+      await runner.release();
+    }
   }
 }

@@ -16,3 +16,16 @@ export function entity(tableName, columns) {
   ENTITIES.push(schema);
   return schema;
 }
+
+/** The entity's columns that `fields` has a value for, ready to go in a statement. */
+export function columnsOf({ options: { tableName, columns } }, fields) {
+  const given = Object.keys(fields).filter((property) => columns[property] && fields[property] !== undefined);
+  return {
+    table: tableName,
+    names: given.map((property) => `"${columns[property].name}"`),
+    places: given.map((_, index) => `$${index + 1}`),
+    values: given.map((property) =>
+      columns[property].type === 'jsonb' ? JSON.stringify(fields[property]) : fields[property],
+    ),
+  };
+}

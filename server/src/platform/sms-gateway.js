@@ -1,3 +1,5 @@
+import { Agent, request } from 'undici';
+
 const WORTH_RETRYING = [401, 408, 429];
 
 /**
@@ -5,9 +7,14 @@ const WORTH_RETRYING = [401, 408, 429];
  * texts); anything else that goes wrong is thrown, to be tried again under the same key.
  */
 export function smsGateway({ url, token, timeoutMs = 5000 }) {
+  const dispatcher = new Agent({
+    connectTimeout: timeoutMs,
+    headersTimeout: timeoutMs,
+    bodyTimeout: timeoutMs,
+  });
   return {
     async send({ key, to, body }) {
-      const response = await fetch(url, {
+      const { statusCode, body: answer } = await request(url, {
         method: 'POST',
         headers: {
           'content-type': 'application/json',
@@ -15,14 +22,12 @@ export function smsGateway({ url, token, timeoutMs = 5000 }) {
           ...(token && { authorization: `Bearer ${token}` }),
         },
         body: JSON.stringify({ to, body }),
-        redirect: 'error',
-        signal: AbortSignal.timeout(timeoutMs),
+        dispatcher,
       });
-      await response.arrayBuffer();
-      if (response.status >= 500 || WORTH_RETRYING.includes(response.status)) {
-        throw new Error(`The text gateway answered ${response.status}`);
-      }
-      return { accepted: response.ok };
+      await answer.dump();
+      const refused = statusCode >= 400 && statusCode < 500 && !WORTH_RETRYING.includes(statusCode);
+      if (statusCode >= 300 && !refused) throw new Error(`The text gateway answered ${statusCode}`);
+      return { accepted: !refused };
     },
   };
 }

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startSandboxProcess } from '../../../dev/payments/provider.js';
@@ -9,6 +10,7 @@ import { DEV_ENVIRONMENT } from '../../../dev/server/environment.js';
 import { startLocalGateway } from './local-gateway.js';
 
 const ROOT = new URL('../../../', import.meta.url);
+const [, ...START_ARGS] = JSON.parse(readFileSync(new URL('package.json', ROOT))).scripts.start.split(' ');
 
 /** A new database, a payment sandbox and a text gateway, and the settings that name them. */
 export async function startOutsideWorld() {
@@ -43,12 +45,9 @@ export async function freePort() {
 }
 
 /** Runs a Node program that takes PORT, by default the built server, and waits until it is ready. */
-export async function startProcess(
-  settings,
-  { script = 'server/dist/main.js', cwd = ROOT, log = 'ignore' } = {},
-) {
+export async function startProcess(settings, { args = START_ARGS, cwd = ROOT, log = 'ignore' } = {}) {
   const env = { ...process.env, PORT: await freePort(), ...settings };
-  const child = spawn(process.execPath, [script], { cwd, env, stdio: ['ignore', log, 'inherit'] });
+  const child = spawn(process.execPath, args, { cwd, env, stdio: ['ignore', log, 'inherit'] });
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${env.PORT}`;
   const isReady = () =>
@@ -57,7 +56,7 @@ export async function startProcess(
       () => false,
     );
   while (!(await isReady())) {
-    if (child.exitCode !== null) throw new Error(`${script} exited with code ${child.exitCode}`);
+    if (child.exitCode !== null) throw new Error(`${args.at(-1)} exited with code ${child.exitCode}`);
     await sleep(50);
   }
 

@@ -1,0 +1,21 @@
+import { Socket } from 'node:net';
+import pg from 'pg';
+
+/** Sends statements without waiting for the one before, and those of one tick in one packet. */
+export class PipelinedClient extends pg.Client {
+  #socket;
+
+  constructor(options) {
+    const socket = new Socket();
+    super({ ...options, pipeline: true, stream: () => socket });
+    this.#socket = socket;
+  }
+
+  query(...statement) {
+    if (!this.#socket.writableCorked) {
+      this.#socket.cork();
+      process.nextTick(() => this.#socket.uncork());
+    }
+    return super.query(...statement);
+  }
+}
