@@ -1,5 +1,6 @@
 import { api } from '../../api/api';
 import { pagedList } from '../../api/pagedList';
+import { selectUser } from '../auth/sessionSlice';
 
 const gameTag = (result, error, { gameId }) => [{ type: 'Game', id: gameId }];
 
@@ -26,8 +27,12 @@ export const { useGetGameListingsInfiniteQuery, useGetSectionPricesQuery, useGet
 /** Reads the pages that are already loaded, and fetches nothing. */
 export const useLoadedGameListings = browseApi.endpoints.getGameListings.useInfiniteQueryState;
 
-/** A row holds all that Listing shows, so that screen can open at once, and offline too. */
-export const primeListing = (row, game) =>
-  api.util.upsertQueryEntries([
-    { endpointName: 'getListing', arg: row.id, value: { ...row, game, status: 'active', actions: [] } },
-  ]);
+/**
+ * A row holds all that a buyer sees of a listing, so Listing can open at once, and offline too. Its own
+ * seller's screens need more than that, and wait for the server.
+ */
+export const primeListing = (row, game) => (dispatch, getState) => {
+  if (row.seller.id === selectUser(getState())?.id) return;
+  const value = { ...row, game, status: 'active' };
+  dispatch(api.util.upsertQueryEntries([{ endpointName: 'getListing', arg: row.id, value }]));
+};
