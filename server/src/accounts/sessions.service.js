@@ -13,9 +13,9 @@ const IDLE_LIFETIME = 60 * DAY;
 const ACTIVITY_STEP = MINUTE;
 const MAX_PER_USER = 50;
 
-const WITH_USERS = `
-  SELECT users.*, sessions.id AS session_id, token_hash, last_used_at, expires_at
-  FROM sessions JOIN users ON users.id = sessions.user_id WHERE token_hash = ANY($1)`;
+const WITH_USER = `
+  SELECT users.*, sessions.id AS session_id, last_used_at, expires_at
+  FROM sessions JOIN users ON users.id = sessions.user_id WHERE token_hash = wanted`;
 
 const hashToken = (token) => hash('sha256', token);
 
@@ -40,7 +40,7 @@ export class Sessions {
   constructor(database, clock, sweeper) {
     this.database = database;
     this.clock = clock;
-    this.findSession = database.finder('tokenHash', WITH_USERS);
+    this.findSession = database.finder(WITH_USER);
     sweeper.add('end idle sessions', (now) => database.transaction((tx) => endExpired(tx, now)), {
       every: MINUTE,
     });
@@ -51,7 +51,7 @@ export class Sessions {
     const now = this.clock.now();
     const match = await this.findSession(hashToken(token));
     if (!match || match.expiresAt <= now) return null;
-    const { tokenHash, lastUsedAt, expiresAt, ...viewer } = match;
+    const { wanted, lastUsedAt, expiresAt, ...viewer } = match;
     const isNoted = now - Math.min(lastUsedAt, viewer.lastActiveAt) < ACTIVITY_STEP;
     return isNoted ? viewer : this.#noteActivity(viewer, now);
   }

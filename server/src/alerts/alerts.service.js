@@ -13,10 +13,10 @@ const SAVE = `
       index int, id uuid, "userId" uuid, type text, title text, body text,
       "orderId" uuid, "listingId" uuid, "gameId" uuid, text boolean
     )
-    JOIN users u ON u.id = a."userId" AND u.id = ANY($2) AND u.deleted_at IS NULL
+    CROSS JOIN LATERAL (SELECT id, alerts FROM users WHERE id = a."userId" AND deleted_at IS NULL LIMIT 1) u
   ), saved AS (
     INSERT INTO notifications (id, user_id, type, title, body, order_id, listing_id, game_id, created_at)
-    SELECT id, "userId", type, title, body, "orderId", "listingId", "gameId", $3 FROM addressed ORDER BY index
+    SELECT id, "userId", type, title, body, "orderId", "listingId", "gameId", $2 FROM addressed ORDER BY index
     RETURNING *
   )
   SELECT saved.*, text, toggles, has_push_token FROM saved JOIN addressed USING (id) ORDER BY position`;
@@ -37,7 +37,6 @@ export class Alerts {
     if (alerts.length === 0) return;
     const saved = await tx.rows(SAVE, [
       JSON.stringify(alerts.map((alert, index) => ({ ...alert, index, id: randomUUID() }))),
-      alerts.map(({ userId }) => userId),
       this.clock.now(),
     ]);
     for (const alert of saved) {

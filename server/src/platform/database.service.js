@@ -23,13 +23,14 @@ export class Database extends Queries {
   }
 
   /**
-   * Makes a function that finds one row by `key`, from `sql` that finds those of `ANY($1)`. Look-ups in the same
-   * turn of the event loop share a statement. Nothing is cached, so each sees all that committed before it.
+   * Makes a function that finds the row that `sql` gives for the text `wanted`. Look-ups in the same turn of the
+   * event loop share a statement. Nothing is cached, so each sees all that committed before it.
    */
-  finder(key, sql) {
+  finder(sql) {
+    const forAll = `SELECT * FROM json_array_elements_text($1) AS asked (wanted), LATERAL (${sql} LIMIT 1) found`;
     const findAll = async (values) => {
-      const byKey = new Map((await this.rows(sql, [values])).map((row) => [row[key], row]));
-      return values.map((value) => byKey.get(value));
+      const rows = await this.rows(forAll, [JSON.stringify(values)]);
+      return values.map((value) => rows.find(({ wanted }) => wanted === value));
     };
     const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate });
     return (value) => loader.load(value);
