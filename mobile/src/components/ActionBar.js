@@ -4,16 +4,23 @@ import { Button } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
 
+const ROOMY_AMOUNT = '$9,999.99'.length;
+
 export function ActionBar({ caption, amount, ...buttonProps }) {
   const styles = useStyles();
   const narrow = useIsNarrow();
   return (
     <Row justify="space-between" style={styles.bar}>
       <View accessible style={styles.total}>
-        <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.2}>
           {caption}
         </Text>
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={narrow && amount.length > ROOMY_AMOUNT ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {amount}
         </Text>
       </View>

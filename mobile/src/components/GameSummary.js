@@ -1,22 +1,20 @@
 import { formatGameClock, gameTitle } from '@beehive-seats/core/games';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsNarrow } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow, useRoomForWords } from '../theme';
 import { DateTile } from './DateTile';
 import { Row } from './Row';
 import { Text } from './Text';
 
 const CALLED_OFF = { postponed: 'Postponed', cancelled: 'Game canceled' };
-// With less room than this, as with large text, the trailing part drops below the words.
-const MIN_WORDS_WIDTH = 84;
 
 export function GameSummary({ game, title = gameTitle(game), detail, trailing, children }) {
-  const { fontScale } = useWindowDimensions();
+  const roomForWords = useRoomForWords();
   const separator = useIsNarrow() ? '\n' : ' · ';
   const calledOff = CALLED_OFF[game.status];
   return (
     <Row gap="md" justify="flex-end" wrap>
       <DateTile date={game.startsAt} />
-      <View style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
+      <View style={[styles.words, roomForWords]}>
         <Text variant="strong" weight="bold">
           {title}
         </Text>

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { usePagedList } from '../api/pagedList';
+import { RefreshableList } from './RefreshableList';
 import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { QueryState } from './QueryState';
 import { SkeletonRows } from './SkeletonRows';
 import { Text } from './Text';
-import { usePullToRefresh } from './usePullToRefresh';
 
 const PAST_TOGGLE = { id: 'past-toggle' };
 
@@ -17,7 +16,6 @@ export function HistoryList({ useQuery, renderItem, header, nothingUpcoming, not
   const [showsPast, setShowsPast] = useState(false);
   const upcoming = usePagedList(useQuery({ past: false }));
   const past = usePagedList(useQuery({ past: true }, { skip: !showsPast }));
-  const refresh = usePullToRefresh(() => Promise.all([upcoming.refetch(), showsPast && past.refetch()]));
 
   const toggle = (
     <Button
@@ -42,10 +40,9 @@ export function HistoryList({ useQuery, renderItem, header, nothingUpcoming, not
   return (
     <QueryState query={upcoming} padded>
       {({ items }) => (
-        <FlashList
-          {...refresh}
+        <RefreshableList
+          onRefresh={() => Promise.all([upcoming.refetch(), showsPast && past.refetch()])}
           data={[...items, PAST_TOGGLE, ...((showsPast && past.data?.items) || [])]}
-          keyExtractor={({ id }) => id}
           getItemType={(item) => (item === PAST_TOGGLE ? 'toggle' : 'item')}
           renderItem={({ item }) => (
             <View style={styles.item}>{item === PAST_TOGGLE ? toggle : renderItem(item)}</View>
@@ -58,9 +55,6 @@ export function HistoryList({ useQuery, renderItem, header, nothingUpcoming, not
           }
           ListFooterComponent={showsPast ? pastStatus : null}
           onEndReached={showsPast && !upcoming.hasNextPage ? past.loadMore : upcoming.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
         />
       )}
     </QueryState>
@@ -68,6 +62,5 @@ export function HistoryList({ useQuery, renderItem, header, nothingUpcoming, not
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   item: { marginBottom: spacing.md },
 }));

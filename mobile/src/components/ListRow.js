@@ -1,28 +1,32 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
-import { Icon } from './Icon';
+import { makeStyles, useRoomForWords } from '../theme';
+import { Chevron } from './Chevron';
 import { IconBadge } from './IconBadge';
+import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function ListRow({ icon, title, subtitle, trailing, tone, divider, style, ...props }) {
   const styles = useStyles();
+  const roomForWords = useRoomForWords();
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface {...props} style={[styles.row, divider && styles.divider, style]}>
       {icon && <IconBadge icon={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text variant="strong" tone={tone === 'danger' ? tone : 'default'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
+      <Row justify="flex-end" wrap style={styles.content}>
+        <View style={roomForWords}>
+          <Text variant="strong" tone={tone === 'danger' ? tone : 'default'}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {trailing && <View>{trailing}</View>}
-      {props.onPress && <Icon name="chevron-right" size={22} tone="secondary" />}
+          {subtitle ? (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing && <View>{trailing}</View>}
+      </Row>
+      {props.onPress && <Chevron />}
     </Surface>
   );
 }
@@ -30,5 +34,5 @@ export function ListRow({ icon, title, subtitle, trailing, tone, divider, style,
 const useStyles = makeStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: 10 },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  words: { flex: 1 },
+  content: { flex: 1 },
 }));

@@ -29,7 +29,7 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" tone="secondary" align={align} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="small" tone="secondary" align={align} numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,9 +1,10 @@
 import { Text as NativeText } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
+import { keepTogether } from './keepTogether';
 
 export const MAX_FONT_SCALE = 2;
 
-export function Text({ variant = 'body', tone = 'default', weight, align, style, ...props }) {
+export function Text({ variant = 'body', tone = 'default', weight, align, style, children, ...props }) {
   const { tones, fonts } = useTheme();
   const variants = useVariants();
   return (
@@ -16,7 +17,9 @@ export function Text({ variant = 'body', tone = 'default', weight, align, style,
         weight && { fontFamily: fonts[weight] },
         style,
       ]}
-    />
+    >
+      {keepTogether(children)}
+    </NativeText>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
+import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
-import { Row } from './Row';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function TextField({
@@ -25,13 +25,13 @@ export function TextField({
 
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
-      <Row style={[styles.box, focused && styles.focused, error && styles.invalid]}>
+      <FieldBox style={[focused && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} tone="secondary" />}
         {prefix && <Text tone="secondary">{prefix}</Text>}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accentText}
           secureTextEntry={secureTextEntry && !revealed}
@@ -52,19 +52,12 @@ export function TextField({
             <Icon name={revealed ? 'eye-off-outline' : 'eye-outline'} tone="secondary" />
           </Touchable>
         )}
-      </Row>
+      </FieldBox>
     </FieldFrame>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, radius, fonts, touchTarget }) => ({
-  box: {
-    paddingHorizontal: 14,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-  },
+const useStyles = makeStyles(({ colors, spacing, fonts, touchTarget }) => ({
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.danger },
   input: {

@@ -24,7 +24,7 @@ export function TabButton({ label, icon, active, onPress }) {
         <Icon name={icon} size={24} tone={tone} />
       </Animated.View>
       <Animated.View style={[styles.marker, markerMotion]} />
-      <Text variant="small" weight="medium" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="small" weight="medium" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Pressable>

@@ -2,3 +2,4 @@ export { makeStyles } from './makeStyles';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { withAlpha } from './themes';
 export { useIsNarrow } from './useIsNarrow';
+export { useRoomForWords } from './useRoomForWords';

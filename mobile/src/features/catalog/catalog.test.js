@@ -111,3 +111,12 @@ describe('Team', () => {
     expect(await screen.findByText('Not announced yet')).toBeOnTheScreen();
   });
 });
+
+test('Home leads with the sale that waits for the seller, not with an earlier game’s', async () => {
+  const sent = anOrder({ role: 'seller', status: 'transfer_sent' });
+  const due = anOrder({ id: 'o2', role: 'seller' });
+  await renderApp({ user: aUser(), answers: { 'GET /orders': listOf([sent, due]) } });
+
+  expect(await screen.findByText('Transfer due')).toBeOnTheScreen();
+  expect(screen.queryByText('Transfer sent')).toBeNull();
+});

@@ -15,3 +15,7 @@ export const { useGetConfigQuery, useGetTeamsQuery, useGetTeamGamesQuery, useGet
       }),
     }),
   });
+
+/** A schedule's row holds the whole game, so the next screen needn't wait for it. */
+export const primeGame = (game) =>
+  api.util.upsertQueryEntries([{ endpointName: 'getGame', arg: game.id, value: game }]);

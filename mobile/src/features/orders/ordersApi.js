@@ -1,6 +1,14 @@
 import { api } from '../../api/api';
 import { pagedList } from '../../api/pagedList';
 
+/** Showing the answer at once saves a wait, and leaves no moment in which the same button can be tapped again. */
+export const showAnsweredOrder = (request, { dispatch, queryFulfilled }) =>
+  queryFulfilled.then(
+    ({ data: order }) =>
+      dispatch(api.util.upsertQueryEntries([{ endpointName: 'getOrder', arg: order.id, value: order }])),
+    () => {},
+  );
+
 export const { useGetOrdersInfiniteQuery, useGetOrderQuery, useActOnOrderMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     getOrders: pagedList(build, {
@@ -13,12 +21,7 @@ export const { useGetOrdersInfiniteQuery, useGetOrderQuery, useActOnOrderMutatio
     }),
     actOnOrder: build.mutation({
       query: ({ orderId, action, data }) => ({ method: 'POST', url: `/orders/${orderId}/${action}`, data }),
-      // Showing the answer at once leaves no moment in which the same button can be tapped again.
-      onQueryStarted: ({ orderId }, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data: order }) => dispatch(api.util.updateQueryData('getOrder', orderId, () => order)),
-          () => {},
-        ),
+      onQueryStarted: showAnsweredOrder,
       invalidatesTags: ['Order', 'Payouts', 'MyListings', 'Me'],
     }),
   }),

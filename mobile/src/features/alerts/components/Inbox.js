@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { usePagedList } from '../../../api/pagedList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
-import { makeStyles } from '../../../theme';
+import { RefreshableList } from '../../../components/RefreshableList';
 import { useGetAlertsInfiniteQuery, useMarkAlertsReadMutation } from '../alertsApi';
 import { AlertRow } from './AlertRow';
 
@@ -25,10 +23,8 @@ function useReadOnSight(alerts = []) {
 }
 
 export function Inbox() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const alerts = usePagedList(useGetAlertsInfiniteQuery());
-  const refresh = usePullToRefresh(alerts.refetch);
   const newIds = useReadOnSight(alerts.data?.items);
 
   return (
@@ -42,21 +38,14 @@ export function Inbox() {
             action={{ title: 'Find a game', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
           />
         ) : (
-          <FlashList
-            {...refresh}
+          <RefreshableList
+            onRefresh={alerts.refetch}
             data={items}
-            keyExtractor={({ id }) => id}
             renderItem={({ item }) => <AlertRow alert={item} isNew={newIds.includes(item.id)} />}
             onEndReached={alerts.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
           />
         )
       }
     </QueryState>
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-}));

@@ -5,16 +5,17 @@ import { AllInPrice } from '../../../components/AllInPrice';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useRoomForWords } from '../../../theme';
 import { formatSellerRecord } from '../sellerRecord';
 import { ListingBadges } from './ListingBadges';
 
 export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
   const styles = useStyles();
+  const roomForWords = useRoomForWords();
   return (
     <Card testID="listing-row" onPress={() => onPress(row)} style={styles.card}>
       <View style={styles.offer}>
-        <View style={styles.words}>
+        <View style={[styles.place, roomForWords]}>
           <Text variant="heading">{formatPlace(row)}</Text>
           <Text variant="caption" tone="secondary">
             {`${formatSeatNumbers(row.seats)} · ${countOf(row.quantityAvailable, 'ticket')}`}
@@ -25,7 +26,7 @@ export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
       <ListingBadges listing={row} />
       <View style={styles.seller}>
         <Icon name="account-check" size={15} tone="secondary" />
-        <Text variant="small" tone="secondary" style={styles.words}>
+        <Text variant="small" tone="secondary" style={styles.record}>
           {formatSellerRecord(row.seller, now)}
         </Text>
       </View>
@@ -35,8 +36,9 @@ export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   card: { gap: 10, marginBottom: 10, paddingBottom: spacing.md },
-  offer: { flexDirection: 'row', gap: spacing.sm },
-  words: { flex: 1, gap: 3 },
+  offer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  place: { gap: 3 },
+  record: { flex: 1 },
   seller: {
     flexDirection: 'row',
     alignItems: 'center',

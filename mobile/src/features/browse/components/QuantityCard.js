@@ -1,6 +1,6 @@
 import { seatsForOrder } from '@beehive-seats/core/seats';
 import { countOf, formatSeatNumbers } from '@beehive-seats/core/wording';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -14,7 +14,7 @@ export function QuantityCard({ listing, quantities, quantity, onChange }) {
   return (
     <Card>
       <Row justify="space-between" wrap>
-        <View>
+        <View style={styles.words}>
           <Text variant="heading">{hasChoice ? 'How many?' : countOf(quantity, 'ticket')}</Text>
           <Text variant="caption" tone="secondary">
             {listing.quantityAvailable > 1
@@ -27,3 +27,7 @@ export function QuantityCard({ listing, quantities, quantity, onChange }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { maxWidth: '100%' },
+});

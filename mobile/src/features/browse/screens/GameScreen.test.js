@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { GAME, aRow, watchAnswers } from '../../../../test/browseFixtures';
 import { NO_ANSWER, aUser, listOf, renderApp } from '../../../../test/renderApp';
+import { keepTogether } from '../../../components/keepTogether';
 
 const LOWER = aRow({
   confirmedToday: true,
@@ -16,7 +17,11 @@ const UPPER = aRow({
 });
 
 const shownPlaces = () =>
-  screen.queryAllByTestId('listing-row').map((row) => within(row).getByText(/^Section/).props.children);
+  screen.queryAllByTestId('listing-row').map((row) =>
+    within(row)
+      .getByText(/^Section/)
+      .props.children.replace(/\s/g, ' '),
+  );
 
 const openGame = ({ rows = [LOWER, UPPER], game = GAME, answers, ...options } = {}) =>
   renderApp({
@@ -48,7 +53,7 @@ it('shows each listing’s seats, all-in price, badges, perks and seller', async
     '$20 club cash',
     '14 fulfilled sales · active 2h ago',
   ]) {
-    expect(row.getByText(text)).toBeOnTheScreen();
+    expect(row.getByText(keepTogether(text))).toBeOnTheScreen();
   }
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GAME, aListing, watchAnswers } from '../../../../test/browseFixtures';
 import { aUser, refusal, renderApp } from '../../../../test/renderApp';
+import { keepTogether } from '../../../components/keepTogether';
 
 const FOUR_IN_PAIRS = { seats: ['5', '6', '7', '8'], splitRule: 'pairs' };
 
@@ -16,12 +17,12 @@ const buyButton = () => screen.queryByRole('button', { name: /^Buy/ });
 
 it('offers the quantities that the split rule allows, with their seats and total', async () => {
   const app = await openListing({ listing: FOUR_IN_PAIRS });
-  await screen.findByText('Sold in pairs · you get seats 5–8');
+  await screen.findByText(keepTogether('Sold in pairs · you get seats 5–8'));
   expect(screen.getAllByText('$208.00')).toHaveLength(2);
   expect(screen.getAllByRole('radio')).toHaveLength(2);
 
   fireEvent.press(screen.getByRole('radio', { name: '2 tickets' }));
-  await screen.findByText('Sold in pairs · you get seats 5–6');
+  await screen.findByText(keepTogether('Sold in pairs · you get seats 5–6'));
   expect(screen.getAllByText('$108.00')).toHaveLength(2);
 
   fireEvent.press(buyButton());

@@ -1,7 +1,6 @@
 import { isOnSale } from '@beehive-seats/core/games';
 import { formatDay } from '@beehive-seats/core/time';
 import { countOf } from '@beehive-seats/core/wording';
-import { useNavigation } from '@react-navigation/native';
 import { AllInPrice } from '../../../components/AllInPrice';
 import { Card } from '../../../components/Card';
 import { GameSummary } from '../../../components/GameSummary';
@@ -10,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useNow } from '../../../store/useNow';
 import { makeStyles } from '../../../theme';
 import { WatchButton } from '../../watches/components/WatchButton';
+import { useOpenGame } from '../useOpenGame';
 
 function describeSupply(game, now) {
   if (!isOnSale(game, now)) return 'Not on sale right now';
@@ -18,11 +18,11 @@ function describeSupply(game, now) {
 
 export function GameRow({ game }) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const open = useOpenGame('Game', game);
   const now = useNow();
   return (
     <Card padded={false} style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('Game', { gameId: game.id })} style={styles.summary}>
+      <Touchable onPress={open} style={styles.summary}>
         <GameSummary
           game={game}
           title={`vs ${game.opponent}`}

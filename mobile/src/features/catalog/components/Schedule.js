@@ -1,7 +1,6 @@
 import { inDenver } from '@beehive-seats/core/time';
-import { FlashList } from '@shopify/flash-list';
+import { RefreshableList } from '../../../components/RefreshableList';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { makeStyles } from '../../../theme';
 import { GameRow } from './GameRow';
 
@@ -9,26 +8,22 @@ const monthOf = (game) => inDenver(game.startsAt).format('MMMM YYYY');
 
 export function Schedule({ games, onRefresh }) {
   const styles = useStyles();
-  const refresh = usePullToRefresh(onRefresh);
   const opensMonth = (index) => index === 0 || monthOf(games[index]) !== monthOf(games[index - 1]);
 
   return (
-    <FlashList
-      {...refresh}
+    <RefreshableList
+      onRefresh={onRefresh}
       data={games}
-      keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <>
           {opensMonth(index) && <SectionLabel style={styles.month}>{monthOf(item)}</SectionLabel>}
           <GameRow game={item} />
         </>
       )}
-      contentContainerStyle={styles.list}
     />
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   month: { marginVertical: spacing.sm },
 }));

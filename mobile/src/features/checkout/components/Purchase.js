@@ -2,7 +2,7 @@ import { SECOND } from '@beehive-seats/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
-import { QueryState } from '../../../components/QueryState';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { Screen } from '../../../components/Screen';
 import { SkeletonCards } from '../../../components/SkeletonCards';
 import { useToast } from '../../../components/ToastProvider';
@@ -57,8 +57,10 @@ export function Purchase({ listingId, quantity }) {
   const missing = [listing, quote].find(({ data }) => !data);
   if (!missing) return <CheckoutForm listing={listing.data} quote={quote.data} purchase={purchase} />;
   return (
-    <Screen title="Checkout">
-      <QueryState query={missing} skeleton={<SkeletonCards heights={[92, 92, 74, 74, 140]} />} />
-    </Screen>
+    <LoadingScreen
+      title="Checkout"
+      query={missing}
+      skeleton={<SkeletonCards heights={[92, 92, 74, 74, 140]} />}
+    />
   );
 }

@@ -43,6 +43,7 @@ export function EarningsSummary({ totals }) {
           tone="onAccent"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
         >
           {paid}
         </Text>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { usePagedList } from '../../../api/pagedList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
+import { RefreshableList } from '../../../components/RefreshableList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonCards } from '../../../components/SkeletonCards';
 import { Stack } from '../../../components/Stack';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { makeStyles } from '../../../theme';
 import { useGetEarningsInfiniteQuery } from '../earningsApi';
 import { EarningsSummary } from './EarningsSummary';
@@ -17,15 +16,13 @@ export function SalesList({ seller }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const earnings = usePagedList(useGetEarningsInfiniteQuery());
-  const refresh = usePullToRefresh(earnings.refetch);
 
   return (
     <QueryState query={earnings} padded skeleton={<SkeletonCards heights={[200, 64, 56, 56, 56]} />}>
       {({ items, totals }) => (
-        <FlashList
-          {...refresh}
+        <RefreshableList
+          onRefresh={earnings.refetch}
           data={items}
-          keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SaleRow sale={item} />}
           ListHeaderComponent={
             <Stack>
@@ -43,8 +40,6 @@ export function SalesList({ seller }) {
             />
           }
           onEndReached={earnings.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
         />
       )}
     </QueryState>
@@ -52,6 +47,5 @@ export function SalesList({ seller }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   label: { marginTop: spacing.xs },
 }));

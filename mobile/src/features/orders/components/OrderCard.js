@@ -2,9 +2,9 @@ import { formatMoney } from '@beehive-seats/core/money';
 import { countOf, formatPlace } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
+import { Chevron } from '../../../components/Chevron';
 import { Divider } from '../../../components/Divider';
 import { GameSummary } from '../../../components/GameSummary';
-import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
@@ -29,7 +29,7 @@ export function OrderCard({ order }) {
   return (
     <Card stripe={pill.tone} onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Stack>
-        <GameSummary game={order.game} trailing={<Icon name="chevron-right" size={22} tone="secondary" />}>
+        <GameSummary game={order.game} trailing={<Chevron />}>
           <Text variant="caption" tone="secondary">
             {formatPlace(order)}
           </Text>

@@ -21,8 +21,8 @@ function CopyRow({ label, value }) {
   }
 
   return (
-    <Row style={styles.copyRow}>
-      <View accessible style={styles.words}>
+    <Row justify="flex-end" wrap style={styles.copyRow}>
+      <View accessible style={styles.value}>
         <Text variant="small" tone="secondary">
           {label}
         </Text>
@@ -51,7 +51,7 @@ export function TransferGuide({ order: { transfer, perks, buyerName, buyerTicket
       {steps.map((step, index) => (
         <Row key={index} accessible align="flex-start" gap="md">
           <View style={styles.number}>
-            <Text variant="small" weight="bold" align="center">
+            <Text variant="small" weight="bold" align="center" maxFontSizeMultiplier={1.2}>
               {index + 1}
             </Text>
           </View>
@@ -71,5 +71,6 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   guide: { marginTop: spacing.xs },
   number: { minWidth: 22, padding: 3, borderRadius: radius.round, backgroundColor: colors.skeleton },
   words: { flex: 1 },
-  copyRow: { paddingVertical: 6, paddingLeft: 14, paddingRight: 6 },
+  value: { flexGrow: 1, flexShrink: 1 },
+  copyRow: { rowGap: 0, paddingVertical: 6, paddingLeft: 14, paddingRight: 6 },
 }));

@@ -40,7 +40,7 @@ it('gives the seller the transfer steps only once the buyer has paid', async () 
 
   await press('Copy buyer’s email');
   await screen.findByText('Buyer’s email copied');
-  expect(app.services.clipboard.copy).toHaveBeenCalledWith('dana@example.com');
+  expect(app.services.clipboard.copy).toHaveBeenCalledWith('buyer@example.com');
 });
 
 it('offers only the actions that the server sends, and none offline', async () => {

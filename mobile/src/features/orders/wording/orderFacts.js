@@ -18,3 +18,12 @@ export const orderFacts = (order, now) => ({
   proceeds: formatMoney(order.sellerAmountCents),
   when: (instant) => formatDeadline(instant, now),
 });
+
+const WHOSE_TURN = {
+  awaiting_seller_confirm: 'seller',
+  awaiting_transfer: 'seller',
+  transfer_sent: 'buyer',
+  reported: 'seller',
+};
+
+export const isMyTurn = (order) => WHOSE_TURN[stageOf(order)] === order.role;

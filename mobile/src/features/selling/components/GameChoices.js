@@ -1,24 +1,20 @@
 import { whySalesClosed } from '@beehive-seats/core/games';
-import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
+import { Chevron } from '../../../components/Chevron';
 import { EmptyState } from '../../../components/EmptyState';
 import { GameSummary } from '../../../components/GameSummary';
-import { Icon } from '../../../components/Icon';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../store/useNow';
 import { useGetTeamGamesQuery } from '../../catalog/catalogApi';
+import { useOpenGame } from '../../catalog/useOpenGame';
 
 function GameChoice({ game }) {
-  const navigation = useNavigation();
+  const open = useOpenGame('SellSeats', game);
   const closed = whySalesClosed(game, useNow());
   return (
-    <Card onPress={closed ? undefined : () => navigation.navigate('SellSeats', { gameId: game.id })}>
-      <GameSummary
-        game={game}
-        title={`vs ${game.opponent}`}
-        trailing={!closed && <Icon name="chevron-right" size={22} tone="secondary" />}
-      >
+    <Card onPress={closed ? undefined : open}>
+      <GameSummary game={game} title={`vs ${game.opponent}`} trailing={!closed && <Chevron />}>
         {closed && (
           <Text variant="caption" tone="secondary">
             {closed}

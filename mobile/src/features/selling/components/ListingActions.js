@@ -56,6 +56,19 @@ export function ListingActions({ listing: { id, actions }, onEditPrice }) {
       (await ask(CONFIRM_TODAY)) && report(confirmToday(id), 'Your seats now show first'),
   };
 
+  if (actions.length === 0) {
+    return (
+      <Button
+        variant="secondary"
+        title="List for more games"
+        icon="calendar-plus"
+        compact
+        disabled={offline}
+        onPress={handlers['more-games']}
+      />
+    );
+  }
+
   return (
     <>
       {actions.includes('confirm-today') && (

@@ -2,9 +2,9 @@ import { formatMoney, formatPrice } from '@beehive-seats/core/money';
 import { countOf, formatSeats } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
+import { Chevron } from '../../../components/Chevron';
 import { Divider } from '../../../components/Divider';
 import { GameSummary } from '../../../components/GameSummary';
-import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
@@ -31,7 +31,7 @@ export function MyListingCard({ listing, children }) {
     <Card stripe={pill.tone}>
       <Stack>
         <Touchable onPress={() => navigation.navigate('Listing', { listingId: id })}>
-          <GameSummary game={game} trailing={<Icon name="chevron-right" size={22} tone="secondary" />}>
+          <GameSummary game={game} trailing={<Chevron />}>
             <Text variant="caption" tone="secondary">
               {formatSeats(left > 0 ? listing : { ...listing, ...listing.asListed })}
             </Text>

@@ -12,7 +12,9 @@ import { FormField } from '../../../components/FormField';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { useNow } from '../../../store/useNow';
+import { useRoomForWords } from '../../../theme';
 import { QuantityChips } from '../../browse/components/QuantityChips';
 import { SeatMap } from '../../seatMap/components/SeatMap';
 import { useVenue } from '../../seatMap/useVenue';
@@ -33,6 +35,7 @@ function describeSeats(values, generalAdmission) {
 
 export function SeatsForm({ game }) {
   const navigation = useNavigation();
+  const roomForWords = useRoomForWords();
   const venue = useVenue(game);
   const { control, watch, setValue, submit } = useDraftForm(game.teamId, {
     schema: seatsForm(venue),
@@ -60,25 +63,26 @@ export function SeatsForm({ game }) {
           Student tickets can’t be transferred, so they can’t be sold here.
         </Notice>
       )}
+      <Text tone="secondary">Tap your section, or type it below.</Text>
       <SeatMap venue={venue} selectedId={section?.id} onSelect={pickSection} />
       {section?.rows.length > 0 && <RowChoices control={control} section={section} />}
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FormField
           control={control}
           name="sectionLabel"
           label="Section"
           {...LABEL_KEYBOARD}
-          style={styles.field}
+          style={roomForWords}
         />
         {!generalAdmission && (
           <>
-            <FormField control={control} name="row" label="Row" {...LABEL_KEYBOARD} style={styles.field} />
+            <FormField control={control} name="row" label="Row" {...LABEL_KEYBOARD} style={roomForWords} />
             <FormField
               control={control}
               name="firstSeat"
               label="First seat"
               inputMode="numeric"
-              style={styles.field}
+              style={roomForWords}
             />
           </>
         )}
@@ -109,6 +113,5 @@ export function SeatsForm({ game }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
   toggle: { alignSelf: 'flex-start' },
 });

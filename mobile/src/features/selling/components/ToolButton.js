@@ -13,7 +13,7 @@ export function ToolButton({ icon, label, disabled, onPress }) {
       style={[styles.tool, disabled && styles.disabled]}
     >
       <Icon name={icon} />
-      <Text variant="small" weight="medium" align="center">
+      <Text variant="small" weight="medium" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Chevron } from '../../../components/Chevron';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
@@ -60,7 +60,7 @@ export function SellScreen() {
             {({ items }) =>
               items.map((each) => (
                 <TeamCard key={each.id} team={each} onPress={() => setTeam(each)}>
-                  <Icon name="chevron-right" size={22} tone="secondary" />
+                  <Chevron />
                 </TeamCard>
               ))
             }

@@ -1,0 +1,3 @@
+import { Icon } from './Icon';
+
+export const Chevron = () => <Icon name="chevron-right" size={22} tone="secondary" />;

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const LONG_WORD_WIDTH = 84;
+
+/** The style for words in a wrapping row: what is beside them drops below before a word has to break. */
+export function useRoomForWords() {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: LONG_WORD_WIDTH * fontScale };
+}
