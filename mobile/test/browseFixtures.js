@@ -45,7 +45,7 @@ export function aRow({
     totalCents,
     seller: {
       id: 's1',
-      displayName: 'Maya R.',
+      displayName: 'Test S.',
       fulfilledSalesCount: 14,
       lastActiveAt: '2027-01-07T16:30:00.000Z',
     },

@@ -14,8 +14,8 @@ export const listOf = (items, extras) => ({ items, nextCursor: null, ...extras }
 
 export const aUser = (changes) => ({
   id: 'user-1',
-  email: 'dana@example.com',
-  displayName: 'Dana Whitaker',
+  email: 'buyer@example.com',
+  displayName: 'Test Buyer',
   role: 'fan',
   phoneE164: '+18015550142',
   phoneVerifiedAt: '2026-11-02T17:00:00.000Z',

@@ -15,7 +15,7 @@ export const aQuote = ({ pricePerTicketCents = 5000, feeWaived, ...changes } = {
   ...changes,
 });
 
-export const timelineOf = (...actions) => actions.map((action) => ({ action, at: fromNow(0) }));
+const timelineOf = (...actions) => actions.map((action) => ({ action, at: fromNow(0) }));
 
 /** Paid for and waiting for its transfer, as the buyer sees it. */
 export const anOrder = (changes) => ({
@@ -30,9 +30,9 @@ export const anOrder = (changes) => ({
   row: '12',
   capturedAt: fromNow(0),
   reportByAt: '2027-01-16T06:00:00.000Z',
-  sellerName: 'Maya R.',
-  buyerName: 'Dana Whitaker',
-  buyerTicketEmail: 'dana@example.com',
+  sellerName: 'Test S.',
+  buyerName: 'Test Buyer',
+  buyerTicketEmail: 'buyer@example.com',
   transfer: { ticketSystem: 'SeatGeek', steps: ['Open this game.', 'Choose Transfer.'] },
   answer: null,
   payment: 'held',

@@ -9,8 +9,8 @@ const ROW = 'Section 7 · Row 12';
 
 const savedState = () => disk.getItem('persist:state');
 
-async function openGame() {
-  const app = await renderApp({
+const renderGame = (answers) =>
+  renderApp({
     user: aUser(),
     route: GAME_ROUTE,
     answers: {
@@ -18,8 +18,12 @@ async function openGame() {
       'GET /games/g1/sections': listOf([]),
       'GET /games/g1/listings': listOf([aRow()], { total: 1 }),
       'GET /listings/l1': aListing(),
+      ...answers,
     },
   });
+
+async function openGame() {
+  const app = await renderGame();
   await screen.findByText(ROW);
   return app;
 }
@@ -71,13 +75,13 @@ test('answers saved by another version of the app are dropped, and the user stay
   await app.navigate(...GAME_ROUTE);
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   await app.navigate('Account');
-  expect(await screen.findByText('Dana Whitaker')).toBeOnTheScreen();
+  expect(await screen.findByText('Test Buyer')).toBeOnTheScreen();
 });
 
 test('the token never reaches the disk, and signing out leaves nothing of the user there', async () => {
   const app = await openGame();
-  await waitFor(async () => expect(await savedState()).toMatch(/Maya R\./));
-  expect(await savedState()).toContain('dana@example.com');
+  await waitFor(async () => expect(await savedState()).toMatch(/Test S\./));
+  expect(await savedState()).toContain('buyer@example.com');
   expect(await savedState()).not.toContain(SAVED_TOKEN);
 
   await app.navigate('Account');
@@ -85,7 +89,7 @@ test('the token never reaches the disk, and signing out leaves nothing of the us
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)));
 
   await screen.findByRole('button', { name: 'Sign in or join' });
-  expect(await savedState()).not.toMatch(/dana@example\.com|Maya R\./);
+  expect(await savedState()).not.toMatch(/buyer@example\.com|Test S\./);
   expect(await app.services.tokenStore.load()).toBeNull();
   expect(app.requests('DELETE /sessions/current')[0].headers.Authorization).toBe(`Bearer ${SAVED_TOKEN}`);
   expect(app.socket.auth).toEqual({});
@@ -105,6 +109,20 @@ test('a burst of changes to a game is fetched twice: at once, and after it', asy
   } finally {
     jest.useRealTimers();
   }
+});
+
+test('a change announced while the game is still loading is fetched once that answer is in', async () => {
+  let sendStaleAnswer;
+  const app = await renderGame({
+    'GET /games/g1/listings': new Promise((resolve) => (sendStaleAnswer = resolve)),
+  });
+  await waitFor(() => expect(app.requests('GET /games/g1/listings')).toHaveLength(1));
+
+  await app.emit('listings', { gameId: GAME.id });
+  app.answers['GET /games/g1/listings'] = listOf([aRow({ row: '3' })], { total: 1 });
+  await act(async () => sendStaleAnswer(listOf([aRow()], { total: 1 })));
+
+  expect(await screen.findByText('Section 7 · Row 3')).toBeOnTheScreen();
 });
 
 test('a socket that reconnects follows the open game again and catches up', async () => {

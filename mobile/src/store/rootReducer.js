@@ -2,7 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { alertsSlice } from '../features/alerts/alertsSlice';
 import { sessionEnded, sessionSlice } from '../features/auth/sessionSlice';
-import { checkoutSlice } from '../features/checkout/checkoutSlice';
+import { checkoutSlice, interruptedCheckout } from '../features/checkout/checkoutSlice';
 import { sellDraftsSlice } from '../features/selling/sellDraftsSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
@@ -19,7 +19,12 @@ const slices = combineSlices(
   sellDraftsSlice,
 );
 
-const withoutFeatures = ({ api, clock, connection }) => ({ api, clock, connection });
+const afterSession = ({ api, clock, connection, checkout, session }, { expired }) => ({
+  api,
+  clock,
+  connection,
+  checkout: expired ? interruptedCheckout(checkout, session.user) : undefined,
+});
 
 export const rootReducer = (state, action) =>
-  slices(sessionEnded.match(action) ? withoutFeatures(state) : state, action);
+  slices(sessionEnded.match(action) ? afterSession(state, action.payload) : state, action);

@@ -28,10 +28,10 @@ test('a member sees their phone, bank and fee credits', async () => {
 
 test('an edited name is not dropped without asking', async () => {
   const app = await open('EditName');
-  await fill('Full name', 'Dana Young');
+  await fill('Full name', 'Renamed Fan');
   await press('Back');
   await press('Keep editing');
-  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Dana Young');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Renamed Fan');
 
   await press('Back');
   await press('Discard');

@@ -32,7 +32,7 @@ describe('buying', () => {
   test('takes a guest through sign-in and the phone code, on to checkout', async () => {
     const app = await openListing();
     await press('Buy 2 tickets');
-    await fill('Email', 'dana@example.com');
+    await fill('Email', 'buyer@example.com');
     await fill('Password', 'correct horse');
     await press('Sign in');
     await askForCode('\u202a1-801-555-0142\u202c');

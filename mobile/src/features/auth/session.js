@@ -21,12 +21,14 @@ export const startSession =
   };
 
 /** Forgets the user on this phone. Even public answers go, since their prices reflect the user's fee credits. */
-export const endSession = () => async (dispatch, getState, extra) => {
-  identifyAs(null, extra);
-  dispatch(sessionEnded());
-  dispatch(api.util.resetApiState());
-  await Promise.all([extra.tokenStore.clear(), extra.flush()]);
-};
+export const endSession =
+  ({ expired = false } = {}) =>
+  async (dispatch, getState, extra) => {
+    identifyAs(null, extra);
+    dispatch(sessionEnded({ expired }));
+    dispatch(api.util.resetApiState());
+    await Promise.all([extra.tokenStore.clear(), extra.flush()]);
+  };
 
 export const restoreSession = () => async (dispatch, getState, extra) => {
   // A keystore that can't be read, as after a restore to a new phone, must not keep the app from opening.
@@ -57,7 +59,7 @@ function openSignIn() {
 }
 
 export const expireSession = () => (dispatch) => {
-  dispatch(endSession());
+  dispatch(endSession({ expired: true }));
   openSignIn();
 };
 

@@ -10,7 +10,7 @@ const openSignIn = (answers) =>
 const expectRoute = (app, name) => waitFor(() => expect(app.currentRoute().name).toBe(name));
 
 async function signIn() {
-  await fill('Email', ' Dana@Example.com ');
+  await fill('Email', ' Buyer@Example.com ');
   await fill('Password', 'correct horse');
   await press('Sign in');
 }
@@ -21,7 +21,7 @@ test('signing in keeps the token in the keystore and uses it for requests and th
 
   await expectRoute(app, 'Home');
   expect(app.requests('POST /sessions')[0].body).toEqual({
-    email: 'dana@example.com',
+    email: 'buyer@example.com',
     password: 'correct horse',
   });
   expect(await app.services.tokenStore.load()).toBe('new-token');
@@ -47,7 +47,7 @@ test('creating an account checks each field before asking the server', async () 
   const app = await openSignIn({
     'POST /accounts': refusal(409, 'email_taken', 'That email has an account.'),
   });
-  await fill('Email', 'dana@example.com');
+  await fill('Email', 'buyer@example.com');
   await press('Create account', 'tab');
   await fill('Password', 'short');
   await press('Create account');
@@ -56,7 +56,7 @@ test('creating an account checks each field before asking the server', async () 
   expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
   expect(app.requests('POST /accounts')).toEqual([]);
 
-  await fill('Full name', 'Dana Whitaker');
+  await fill('Full name', 'Test Buyer');
   await fill('Password', 'correct horse');
   await press('Create account');
   expect(await screen.findByText('That email has an account.')).toBeOnTheScreen();
@@ -90,6 +90,6 @@ test('a late refusal of the previous token leaves the new session alone', async 
   refuse();
   await app.navigate('Account');
 
-  expect(await screen.findByText('Dana Whitaker')).toBeOnTheScreen();
+  expect(await screen.findByText('Test Buyer')).toBeOnTheScreen();
   expect(await app.services.tokenStore.load()).toBe('new-token');
 });

@@ -1,4 +1,5 @@
 import { api } from '../../api/api';
+import { showAnsweredOrder } from '../orders/ordersApi';
 
 export const checkoutApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,6 +17,7 @@ export const checkoutApi = api.injectEndpoints({
         data: request,
         headers: { 'Idempotency-Key': key },
       }),
+      onQueryStarted: showAnsweredOrder,
       invalidatesTags: ['Order', 'Me', 'Game', 'Listing'],
     }),
     getCheckout: build.query({

@@ -47,7 +47,7 @@ export function SignInScreen({ navigation, route }) {
   const title = isNew ? 'Create account' : 'Sign in';
   return (
     <FormScreen variant="modal" title={title} form={form} submitTitle={title}>
-      <Intro title={isNew ? 'Join Beehive Seats' : 'Welcome back'}>
+      <Intro title={isNew ? 'Join Beehive Seats' : 'Welcome, fan'}>
         Buyers pay the price they see. Sellers keep 100% of what they ask.
       </Intro>
       {route.params?.expired && <Notice>You were signed out on this phone. Sign in to carry on.</Notice>}

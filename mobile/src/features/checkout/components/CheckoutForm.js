@@ -45,6 +45,7 @@ export function CheckoutForm({ listing: { id: listingId, game, sectionLabel, row
           listingId,
           quantity,
           expectedTotalCents: totalCents,
+          expectedPerkCount: perks.length,
           cardToken: entry.card.cardToken,
           buyerTicketEmail,
         },

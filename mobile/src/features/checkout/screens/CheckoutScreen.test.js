@@ -52,6 +52,12 @@ async function loseAnswer({ answer = NO_ANSWER, record }) {
   return { ...app, setRecord };
 }
 
+it('shows the placed order even if the signal goes right after it', async () => {
+  await readyToPay({ 'GET /orders/o1': NO_ANSWER });
+  await press('Place order');
+  expect(await findOrderScreen()).toBeOnTheScreen();
+});
+
 it('sends the total that the buyer saw, once, with its key already on disk', async () => {
   let savedWhenSent;
   const app = await readyToPay({
@@ -73,6 +79,7 @@ it('sends the total that the buyer saw, once, with its key already on disk', asy
       listingId: 'l1',
       quantity: 2,
       expectedTotalCents: 10800,
+      expectedPerkCount: 0,
       cardToken: 'card-1',
       buyerTicketEmail: 'tickets@example.com',
     },
@@ -85,7 +92,7 @@ it('sends the total that the buyer saw, once, with its key already on disk', asy
 
 it('keeps a mistyped email across the card page, and sends nothing until it is fixed', async () => {
   const app = await openCheckout();
-  await fill('Send my tickets to', 'dana@');
+  await fill('Send my tickets to', 'buyer@');
   await addCard(app);
   await press('Place order');
 
@@ -194,6 +201,42 @@ describe('an order that gets no answer', () => {
     await findOrderScreen();
     const [first, second] = app.requests(PLACE);
     expect(second).toEqual(first);
+  });
+
+  async function expireThenSignInAs(user) {
+    const app = await loseAnswer({ record: OPEN });
+    await screen.findByText('Your order isn’t finished');
+    app.answers['GET /me'] = refusal(401, 'sign_in_required', 'Sign in to continue.');
+    await app.emit('account');
+    await screen.findByText(/You were signed out/);
+
+    Object.assign(app.answers, {
+      'GET /me': user,
+      'POST /sessions': { token: 'new', user },
+      [PLACE]: anOrder(),
+    });
+    await fill('Email', user.email);
+    await fill('Password', 'correct horse');
+    await press('Sign in');
+    await waitFor(() => expect(app.currentRoute().name).toBe('Checkout'));
+    return app;
+  }
+
+  it('keeps its key when the session expires and the buyer signs in again', async () => {
+    const app = await expireThenSignInAs(aUser());
+    await screen.findByText('Your order isn’t finished');
+    await press('Try again');
+
+    await findOrderScreen();
+    const [first, second] = keysSent(app);
+    expect(second).toBe(first);
+  });
+
+  it('is forgotten when the session expires and someone else signs in', async () => {
+    const app = await expireThenSignInAs(aUser({ id: 'user-2', email: 'other@example.com' }));
+
+    await screen.findByRole('button', { name: 'Add card' });
+    await waitFor(async () => expect(await disk.getItem('persist:state')).not.toContain(keysSent(app)[0]));
   });
 
   it('stands in the way of buying anything else', async () => {
