@@ -155,7 +155,12 @@ export const ORDER_TABLE = {
   },
   'miss-answer': { actor: 'clock', at: 'answerByAt', from: ['reported'], outcome: reportUpheld },
   uphold: { actor: 'staff', from: ['reported'], outcome: reportUpheld },
-  reject: { actor: 'staff', from: ['reported'], outcome: () => COMPLETES },
+  reject: {
+    actor: 'staff',
+    from: ['reported'],
+    when: (order) => !unanswered(order),
+    outcome: () => COMPLETES,
+  },
   refund: {
     actor: 'staff',
     from: ['completed'],

@@ -195,3 +195,7 @@ test('another server shows each change, even one made while it was cut off', asy
   await staff.ok.put('/api/staff/config', { serviceFeeCents: 800 });
   await expectEverywhere(6800);
 });
+
+test('a filter left blank is no filter', async ({ server, game, listing }) => {
+  expect(idsOf(await rowsOf(server.guest, game, 'sectionId=&quantity=&cursor='))).toEqual([listing.id]);
+});

@@ -25,6 +25,10 @@ test('a withdrawn report goes back to transfer sent', async ({ server, buyer, re
   expect(await see(buyer, report)).toMatchObject({ status: 'transfer_sent', actions: ['receive', 'report'] });
 });
 
+test('staff can’t reject a report that the seller has not answered', async ({ staff, report }) => {
+  expect((await staff.post(`/api/staff/orders/${report.id}/reject`)).status).toBe(409);
+});
+
 test('48 hours of silence uphold it, after a reminder', async ({
   server,
   buyer,

@@ -89,8 +89,10 @@ export const listingCopies = z.object({
     ),
 });
 
-export const quantityQuery = z.object({ quantity: quantityParam.optional() });
-export const sectionQuery = z.object({ sectionId: sectionId.optional() });
+const optionalFilter = (schema) => z.preprocess((text) => text || undefined, schema.optional()).optional();
+
+export const quantityQuery = z.object({ quantity: optionalFilter(quantityParam) });
+export const sectionQuery = z.object({ sectionId: optionalFilter(sectionId) });
 export const listingsQuery = z.object({ ...pageQuery.shape, ...quantityQuery.shape, ...sectionQuery.shape });
 
 export const newWatch = z
