@@ -44,3 +44,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A launch screen, while the app's code is compiled on a first visit. */
+#root:empty {
+  background: url('./favicon.svg') center / 72px no-repeat;
+}

@@ -32,7 +32,11 @@ export async function startPreview({ port, apiUrl }) {
     customLogger: quietLogger(),
     // Previews that run side by side would overwrite each other's bundled dependencies.
     cacheDir: path.join(import.meta.dirname, `../../node_modules/.vite/preview-${port}`),
-    server: { ...listening({ port, apiUrl }), hmr: process.env.PREVIEW_HMR !== '0' },
+    server: {
+      ...listening({ port, apiUrl }),
+      hmr: process.env.PREVIEW_HMR !== '0',
+      warmup: { clientFiles: ['./PreviewApp.js'] },
+    },
   });
   return handleOf(await server.listen());
 }

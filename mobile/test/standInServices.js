@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { shapeTap } from '../src/services/native/shapeTap';
 
 function HostedPage({ title, ...props }) {
   return <View accessible aria-label={title} testID="hosted-page" {...props} />;
@@ -8,6 +9,7 @@ export function createStandInServices(savedToken) {
   let token = savedToken;
   return {
     HostedPage,
+    shapeTap,
     tokenStore: {
       load: jest.fn(async () => token),
       save: jest.fn(async (newToken) => void (token = newToken)),

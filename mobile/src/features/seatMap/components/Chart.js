@@ -1,17 +1,17 @@
 import { memo, useMemo } from 'react';
 import { G, Path, Svg, Text, parse } from 'react-native-svg';
+import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../../theme';
 import { measureLabels, shortPrice, sizeToFit } from '../mapLabels';
 
+function useSectionTap(section, onPress) {
+  const { shapeTap } = useServices();
+  return onPress && shapeTap(() => onPress(section));
+}
+
 const SectionShape = memo(function SectionShape({ section, fill, onPress }) {
-  return (
-    <Path
-      testID={`section-${section.label}`}
-      d={section.pathData}
-      fill={fill}
-      onPress={onPress && (() => onPress(section))}
-    />
-  );
+  const tap = useSectionTap(section, onPress);
+  return <Path testID={`section-${section.label}`} d={section.pathData} fill={fill} {...tap} />;
 });
 
 const SectionLettering = memo(function SectionLettering({
@@ -23,6 +23,7 @@ const SectionLettering = memo(function SectionLettering({
   onPress,
 }) {
   const { colors, fonts } = useTheme();
+  const tap = useSectionTap(section, onPress);
   const ink = selected ? colors.onAccent : cents ? colors.text : colors.textSecondary;
 
   const line = (text, { baseline, size = 1, bold }) => (
@@ -38,7 +39,7 @@ const SectionLettering = memo(function SectionLettering({
   );
 
   return (
-    <G onPress={onPress && (() => onPress(section))}>
+    <G {...tap}>
       {line(section.label, cents ? { baseline: -0.22, size: 0.82 } : { baseline: 0.35, bold: selected })}
       {cents ? line(shortPrice(cents), { baseline: 0.76, bold: true }) : null}
     </G>
