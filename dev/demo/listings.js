@@ -10,9 +10,11 @@ const SHAPES = [
   { count: 4, splitRule: 'any', perks: [{ type: 'other', note: 'Aisle seats' }] },
 ];
 
+const sectionsOf = (game) => VENUES.find(({ id }) => id === game.venueId).sections;
+
 /** Spreads `count` varied listings around the venue. The listing at index i is the seller's at i, and so on round. */
 export function fillGame(sellers, game, count = 0) {
-  const { sections } = VENUES.find(({ id }) => id === game.venueId);
+  const sections = sectionsOf(game);
   const variation = new Date(game.startsAt).getUTCDate();
 
   const list = (_, index) => {
@@ -30,4 +32,17 @@ export function fillGame(sellers, game, count = 0) {
     });
   };
   return Promise.all(Array.from({ length: count }, list));
+}
+
+/** The same two seats for every game, as a season-ticket holder has. */
+export function listSeasonSeats(seller, game) {
+  const { id: sectionId, rows } = sectionsOf(game).find(({ generalAdmission }) => !generalAdmission);
+  return seller.ok.post('/api/listings', {
+    gameId: game.id,
+    sectionId,
+    row: rows.at(-1),
+    seats: ['1', '2'],
+    pricePerTicketCents: 5000,
+    perks: [{ type: 'parking' }],
+  });
 }

@@ -3,9 +3,10 @@ import { denverDate, denverInstant, inDenver } from '@beehive-seats/core/time';
 import { Database } from '../../server/src/platform/database.service.js';
 import { apiClient } from '../server/api-client.js';
 import { castFor } from '../server/cast.js';
-import { fillGame } from './listings.js';
+import { fillGame, listSeasonSeats } from './listings.js';
 import { DEMO_LOGINS, DEMO_PASSWORD as password } from './logins.js';
 import { placeDemoOrders } from './orders.js';
+import { verify } from './verifications.js';
 
 const DEMO_OPPONENT = 'Demo Visitors';
 const LISTINGS_IN_NEXT_GAMES = [14, 9, 0, 5, 3];
@@ -36,6 +37,8 @@ async function loadOnce(cast) {
     await Promise.all(
       games.map((game, index) => fillGame(people.crowd, game, LISTINGS_IN_NEXT_GAMES[index])),
     );
+    const [holder] = people.crowd;
+    if (games.length > 0) await verify(people.staff, holder, await listSeasonSeats(holder, games[0]));
   }
   await placeDemoOrders({ cast, ...people, opponent: DEMO_OPPONENT });
 }
@@ -62,7 +65,9 @@ async function addGameToday({ cast, url, now }) {
     startsAt,
   });
   const listings = await fillGame(crowd, game, 18);
-  for (const index of [0, 1]) await crowd[index].ok.post(`/api/listings/${listings[index].id}/confirm-today`);
+  const confirmToday = (seller, { id }) => seller.ok.post(`/api/listings/${id}/confirm-today`);
+  await confirmToday(crowd[0], await listSeasonSeats(crowd[0], game));
+  await confirmToday(crowd[1], listings[1]);
 }
 
 /** Fills a new database through the API, and sees to it at each start that there is a game later today. */

@@ -1,4 +1,5 @@
 import { DAY, after, denverDate, denverInstant } from '@beehive-seats/core/time';
+import { askToVerify, verify } from './verifications.js';
 
 /** Gives the demo buyer and seller a history, and an order in each state worth seeing. */
 export async function placeDemoOrders({ cast, buyer, seller, staff, crowd, opponent }) {
@@ -34,7 +35,10 @@ export async function placeDemoOrders({ cast, buyer, seller, staff, crowd, oppon
     perks: [{ type: 'parking' }],
   });
   await cast.list(seller, games[4], { ...seasonSeats, pricePerTicketCents: 8500 });
+  await verify(staff, seller, watched);
+  await askToVerify(seller, { ...watched, row: '14' });
 
   await buyer.ok.post('/api/watches', { listingId: watched.id });
+  await buyer.ok.post('/api/watches', { gameId: games[2].id });
   await seller.ok.patch(`/api/listings/${watched.id}`, { pricePerTicketCents: 5500 });
 }
