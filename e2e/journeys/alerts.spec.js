@@ -1,4 +1,5 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { shown } from '../support/locators.js';
 
 async function listSeats(server) {
   const seller = await server.newSeller();

@@ -1,6 +1,6 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { button } from '../support/gates.js';
-import { enterCard, expectMoneyMoved, heading, pay, seatsOnSale } from '../support/trading.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { button, heading, listingRows, shown } from '../support/locators.js';
+import { enterCard, expectMoneyMoved, pay, seatsOnSale } from '../support/trading.js';
 
 const CHARGED_ONCE = ['authorize 10800', 'capture 10800'];
 const expectOrderPlaced = (page) => expect(heading(page, 'Expect your tickets by')).toBeVisible();
@@ -88,7 +88,7 @@ test('seats that sell mid-checkout lead to others for that game', async ({ serve
   await pay(page);
   await expect(heading(page, 'These seats just sold')).toBeVisible();
   await button(page, 'See other seats').click();
-  await expect(page.getByTestId('listing-row')).toContainText('Row 21');
+  await expect(listingRows(page)).toContainText('Row 21');
   await expectMoneyMoved(server, CHARGED_ONCE);
 });
 

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, denverInstant } from '@beehive-seats/core/time';
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { button } from '../support/gates.js';
-import { actAndConfirm, expectMoneyMoved, heading, pay, seatsOnSale } from '../support/trading.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { button, heading, listingRows, shown } from '../support/locators.js';
+import { actAndConfirm, expectMoneyMoved, pay, seatsOnSale } from '../support/trading.js';
 
 test.use({ serverOptions: { now: denverInstant('2027-01-15', '10:00') } });
 
@@ -25,7 +25,7 @@ test('acceptance check 6: a seller who misses the 48 minutes costs the buyer not
   await expectMoneyMoved(server, ['authorize 10800', 'release 10800']);
 
   await button(page, 'Find other seats').click();
-  await page.getByTestId('listing-row').click();
+  await listingRows(page).click();
   await button(page, 'Buy 2 tickets').click();
   await expect(heading(page, 'Checkout')).toBeVisible();
   await expect(shown(page, 'Service fee, waived$0.00')).toBeVisible();

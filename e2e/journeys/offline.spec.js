@@ -1,5 +1,5 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { button } from '../support/gates.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { button, shown } from '../support/locators.js';
 import { pickSeats } from '../support/selling.js';
 
 /** Cuts the app off from the server. The page itself still loads, as an installed app does. */

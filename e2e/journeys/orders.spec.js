@@ -1,8 +1,10 @@
 import { DAY } from '@beehive-seats/core/time';
 import { TEST_BANKS } from '../../dev/payments/test-numbers.js';
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { button, field, fillBankPage } from '../support/gates.js';
-import { actAndConfirm, expectMoneyMoved, heading, seatsOnSale } from '../support/trading.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { fillBankPage } from '../support/gates.js';
+import { button, field, heading, shown } from '../support/locators.js';
+import { choosePhoto } from '../support/photos.js';
+import { actAndConfirm, expectMoneyMoved, seatsOnSale } from '../support/trading.js';
 
 async function paidOrder(server, options) {
   const sale = await seatsOnSale(server, options);
@@ -66,12 +68,7 @@ test('a seller answers a report with a screenshot, and the buyer reads only the 
 
   await button(page, 'Answer the report').click();
   await field(page, 'What happened').fill('Sent at 10:05. Try your spam folder.');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'transfer.png', mimeType: 'image/png', buffer: await page.screenshot() });
-  await expect(button(page, 'Change photo')).toBeVisible();
+  await choosePhoto(page);
   await expectAccessible(page);
   await button(page, 'Send answer').click();
   await expect(shown(page, 'Your answer, with a screenshot')).toBeVisible();

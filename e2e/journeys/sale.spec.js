@@ -1,7 +1,8 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { addBank, button, field, signUp, verifyPhone } from '../support/gates.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { addBank, signUp, verifyPhone } from '../support/gates.js';
+import { button, field, heading, listingRows, shown } from '../support/locators.js';
 import { pickSeats, publishAt } from '../support/selling.js';
-import { actAndConfirm, expectMoneyMoved, heading, pay, seatsOnSale } from '../support/trading.js';
+import { actAndConfirm, expectMoneyMoved, pay, seatsOnSale } from '../support/trading.js';
 
 const WHOLE_SALE = ['authorize 10800', 'capture 10800', 'payout 10000'];
 
@@ -9,7 +10,7 @@ test('two new users sell and buy Jazz seats, and the seller is paid 100%', async
   const seller = await openApp();
   await pickSeats(seller);
   await publishAt(seller, '50');
-  await signUp(seller, { displayName: 'Maya Romero', email: 'maya@example.com' });
+  await signUp(seller, { displayName: 'Test Seller', email: 'seller@example.com' });
   await verifyPhone(seller, server, '(801) 555-0142');
   await addBank(seller);
   await button(seller, 'See my listings').click();
@@ -18,23 +19,23 @@ test('two new users sell and buy Jazz seats, and the seller is paid 100%', async
   const buyer = await openApp();
   await buyer.getByRole('button', { name: /^Utah Jazz/ }).click();
   await buyer.getByRole('button', { name: /vs Chicago Bulls/ }).click();
-  await buyer.getByTestId('listing-row').click();
+  await listingRows(buyer).click();
   await button(buyer, 'Buy 2 tickets').click();
-  await signUp(buyer, { displayName: 'Dana Whitaker', email: 'dana@example.com' });
+  await signUp(buyer, { displayName: 'Test Buyer', email: 'buyer@example.com' });
   await verifyPhone(buyer, server, '801-555-0143');
-  await field(buyer, 'Send my tickets to').fill('dana.tickets@example.com');
+  await field(buyer, 'Send my tickets to').fill('buyer.tickets@example.com');
   await expectAccessible(buyer);
   await pay(buyer);
   await expect(shown(buyer, 'We’re holding your $108.00')).toBeVisible();
 
   await seller.getByRole('button', { name: /Transfer due/ }).click();
   await expect(shown(seller, 'You receive $100.00 once they have the tickets.')).toBeVisible();
-  await expect(shown(seller, 'Dana Whitaker')).toBeVisible();
+  await expect(shown(seller, 'Test Buyer')).toBeVisible();
   await expectAccessible(seller);
   await button(seller, 'Copy buyer’s email').click();
   await expect
     .poll(() => seller.evaluate(() => navigator.clipboard.readText()))
-    .toBe('dana.tickets@example.com');
+    .toBe('buyer.tickets@example.com');
   await actAndConfirm(seller, 'Transfer sent', 'Yes, I sent them');
 
   await expect(heading(buyer, 'Accept your tickets')).toBeVisible();

@@ -1,9 +1,9 @@
 import { HOUR } from '@beehive-seats/core/time';
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { button, field } from '../support/gates.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { button, field, heading, listingRows, shown } from '../support/locators.js';
 import { tapSection } from '../support/seatMap.js';
 import { pickSeats, publishAt } from '../support/selling.js';
-import { actAndConfirm, heading } from '../support/trading.js';
+import { actAndConfirm } from '../support/trading.js';
 
 const listingsOf = async (seller) => (await seller.ok.get('/api/me/listings')).items;
 
@@ -25,7 +25,7 @@ test('acceptance check 2: two seats at $50 appear on a Game screen already open,
   await expect(heading(page, 'Your seats are live')).toBeVisible();
   await expectAccessible(page);
 
-  await expect(fan.getByTestId('listing-row')).toContainText(/Section 7 · Row 12.*\$108/);
+  await expect(listingRows(fan)).toContainText(/Section 7 · Row\s12.*\$108/);
 });
 
 test('acceptance check 7: Confirm today gives the badge and first place above cheaper seats', async ({
@@ -36,7 +36,7 @@ test('acceptance check 7: Confirm today gives the badge and first place above ch
   const seller = await server.newSeller();
   await server.list(await server.newSeller(), game, { pricePerTicketCents: 2000 });
   await server.list(seller, game, { pricePerTicketCents: 9000 });
-  const rows = (await openApp({ path: `/games/${game.id}` })).getByTestId('listing-row');
+  const rows = listingRows(await openApp({ path: `/games/${game.id}` }));
   const topOf = async (text) => (await rows.filter({ hasText: text }).boundingBox()).y;
   await expect(rows).toHaveCount(2);
 
@@ -90,7 +90,7 @@ test('a listing is repriced beside comparable ones, paused, resumed and deleted'
   const page = await openApp({ user: seller, path: '/activity?tab=listings' });
 
   await button(page, 'Edit price').tap();
-  await expect(shown(page, /listings for this game ask \$45–\$68/)).toBeVisible();
+  await expect(shown(page, 'listings for this game ask $45–$68')).toBeVisible();
   await field(page, 'Price per ticket').fill('19.99');
   await button(page, 'Save price').tap();
   await expect(shown(page, '2 tickets at $19.99 · you get $39.98')).toBeVisible();
@@ -128,4 +128,15 @@ test('general admission needs no row, and a section off the map can be typed', a
   expect(await listingsOf(seller)).toContainEqual(
     expect.objectContaining({ row: null, quantityAvailable: 2 }),
   );
+});
+
+test('a team with no dates yet leads a seller back to the others', async ({ openApp }) => {
+  const page = await openApp({ path: '/sell' });
+  await page.getByRole('button', { name: /^Utah football/ }).tap();
+  await button(page, 'Pick another team').tap();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: /^Utah Jazz/ }).tap();
+  await expect(shown(page, 'vs Chicago Bulls')).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,10 +1,9 @@
 import { MINUTE } from '@beehive-seats/core/time';
 import { TEST_BANKS } from '../../dev/payments/test-numbers.js';
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
-import { addBank, button, field, signIn, signUp, verifyPhone } from '../support/gates.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { addBank, signIn, signUp, verifyPhone } from '../support/gates.js';
+import { button, field, heading, shown } from '../support/locators.js';
 import { pickSeats, publishAt } from '../support/selling.js';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('a guest who buys joins, verifies a phone and reaches checkout with the quantity they chose', async ({
   server,
@@ -14,12 +13,12 @@ test('a guest who buys joins, verifies a phone and reaches checkout with the qua
   const page = await openApp({ path: `/listings/${listing.id}?quantity=1` });
 
   await button(page, 'Buy 1 ticket').click();
-  await expect(heading(page, 'Welcome back')).toBeVisible();
+  await expect(heading(page, 'Welcome, fan')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Close').click();
 
   await button(page, 'Buy 1 ticket').click();
-  await signUp(page, { displayName: 'Noor Haddad', email: 'Noor@Example.com' });
+  await signUp(page, { displayName: 'New Fan', email: 'New.Fan@Example.com' });
   await expect(shown(page, 'Reply STOP to end texts')).toBeVisible();
   await expectAccessible(page);
   await verifyPhone(page, server, '(801) 555-0142');
@@ -35,7 +34,7 @@ test('a guest who sells passes all three gates, closing one on the way, and rety
   const page = await openApp();
   await pickSeats(page);
   await publishAt(page, '42.50');
-  await signUp(page, { displayName: 'Noor Haddad', email: 'noor@example.com' });
+  await signUp(page, { displayName: 'New Fan', email: 'new.fan@example.com' });
   await verifyPhone(page, server, '801-555-0142');
 
   await expect(button(page, 'Add bank')).toBeVisible();
@@ -103,9 +102,9 @@ test('a forgotten password is reset by text, and the task carries on', async ({ 
 });
 
 test('a session that was revoked elsewhere opens sign-in', async ({ server, openApp }) => {
-  const fan = await server.signUp({ displayName: 'Noor Haddad' });
+  const fan = await server.signUp({ displayName: 'New Fan' });
   const page = await openApp({ user: fan, path: '/account' });
-  await expect(shown(page, 'Noor Haddad')).toBeVisible();
+  await expect(shown(page, 'New Fan')).toBeVisible();
 
   await fan.ok.delete('/api/sessions/current');
   await page.goto('/account/devices');

@@ -1,5 +1,6 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { signIn } from '../support/gates.js';
+import { listingRows, shown } from '../support/locators.js';
 
 const alertsOf = async (user) => (await user.ok.get('/api/me/notifications')).items;
 
@@ -22,7 +23,7 @@ test('acceptance check 1: on a fresh install, a game with no listings offers Wat
 
   await server.list(await server.newSeller(), game);
   await server.settle();
-  await expect(page.getByTestId('listing-row')).toContainText('$108 for 2');
+  await expect(listingRows(page)).toContainText('$108 for 2');
   expect(await alertsOf(fan)).toMatchObject([{ body: expect.stringContaining('$108 for 2') }]);
 });
 
@@ -40,7 +41,7 @@ test('acceptance check 9: a watched listing that drops from $60 to $55 gives one
 
   await page.getByRole('switch', { name: 'Watch this game' }).tap();
   await expect(page.getByRole('switch', { name: 'Watch this game' })).toBeChecked();
-  await page.getByTestId('listing-row').tap();
+  await listingRows(page).tap();
   await page.getByRole('switch', { name: 'Watch this listing' }).tap();
   await expect(page.getByRole('switch', { name: 'Watch this listing' })).toBeChecked();
   await expect(shown(page, '$128.00')).toHaveCount(2);

@@ -71,9 +71,6 @@ export const test = base.extend({
   },
 });
 
-/** Text that is on screen now. Screens beneath the top one stay in the page, hidden. */
-export const shown = (page, text, options) => page.getByText(text, options).filter({ visible: true });
-
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations

@@ -1,8 +1,6 @@
 import { TEST_BANKS } from '../../dev/payments/test-numbers.js';
 import { expect } from './fixtures.js';
-
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, field } from './locators.js';
 
 export async function signIn(page, { email, password }) {
   await field(page, 'Email').fill(email);

@@ -1,12 +1,10 @@
 import { expect } from './fixtures.js';
-import { button } from './gates.js';
-
-export const heading = (page, name) => page.getByRole('heading', { name });
+import { button } from './locators.js';
 
 /** A seller's two seats at $50 and a buyer for them. `bank` is the seller's test account. */
 export async function seatsOnSale(server, { bank, ...schedule } = {}) {
-  const seller = await server.newSeller({ displayName: 'Maya Romero', bank });
-  const buyer = await server.newBuyer({ displayName: 'Dana Whitaker' });
+  const seller = await server.newSeller({ bank });
+  const buyer = await server.newBuyer();
   const game = await server.newGame(schedule);
   const listing = await server.list(seller, game);
   return { seller, buyer, game, listing, checkoutPath: `/listings/${listing.id}/checkout/2` };

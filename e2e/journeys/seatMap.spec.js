@@ -1,4 +1,5 @@
-import { expect, expectAccessible, shown, test } from '../support/fixtures.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { listingRows, shown } from '../support/locators.js';
 import { centerOf, moveFingers, pinchOpen, seatMap, sectionShape, tapSection } from '../support/seatMap.js';
 
 const TRACING = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1500 2000">
@@ -8,14 +9,13 @@ const TRACING = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1500 2000"
   <path id="Section T4" d="M450 450Q750 -250 1050 450Z"/>
 </svg>`;
 
-const rows = (page) => page.getByTestId('listing-row').filter({ visible: true });
 const widthOf = async (page, label) => (await sectionShape(page, label).boundingBox()).width;
 
 async function openGameWith({ server, openApp }, sectionLabels) {
   const [seller, game] = [await server.newSeller(), await server.newGame()];
   for (const sectionLabel of sectionLabels) await server.list(seller, game, { sectionLabel });
   const page = await openApp({ path: `/games/${game.id}` });
-  await expect(rows(page).first()).toBeVisible();
+  await expect(listingRows(page).first()).toBeVisible();
   return page;
 }
 
@@ -24,24 +24,25 @@ test('acceptance check 5: tapping a section filters the list, and tapping it aga
   openApp,
 }) => {
   const page = await openGameWith({ server, openApp }, ['7', '18', '112']);
-  await expect(rows(page)).toHaveCount(3);
+  await expect(listingRows(page)).toHaveCount(3);
   await expect(seatMap(page).getByText('$54')).toHaveCount(3);
 
   await tapSection(page, '7');
-  await expect(rows(page)).toHaveText([/Section 7 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section 7 ·/]);
   await expectAccessible(page);
 
   await tapSection(page, '7');
-  await expect(rows(page)).toHaveCount(3);
+  await expect(listingRows(page)).toHaveCount(3);
 });
 
 test('the section list makes the same choice as the map', async ({ server, openApp }) => {
   const page = await openGameWith({ server, openApp }, ['7', '18']);
 
   await page.getByRole('button', { name: 'Section list' }).tap();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: /^Section 18, .*\$108 for 2/ }).tap();
 
-  await expect(rows(page)).toHaveText([/Section 18 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section 18 ·/]);
   await expect(seatMap(page)).toHaveAccessibleName(/section 18 highlighted/);
 });
 
@@ -61,7 +62,7 @@ test('a pinch zooms about the fingers, and taps stay accurate after it and after
   await expect(seatMap(page)).not.toHaveAccessibleName(/highlighted/);
 
   await tapSection(page, '8');
-  await expect(rows(page)).toHaveText([/Section 8 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section 8 ·/]);
 
   await moveFingers(page, [fingers, { x: fingers.x - 60, y: fingers.y - 60 }]);
   await expect.poll(async () => (await centerOf(sectionShape(page, '7'))).y).toBeLessThan(fingers.y - 30);
@@ -69,12 +70,12 @@ test('a pinch zooms about the fingers, and taps stay accurate after it and after
   await expect(seatMap(page)).toHaveAccessibleName(/section 8 highlighted/);
 
   await tapSection(page, '6');
-  await expect(rows(page)).toHaveText([/Section 6 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section 6 ·/]);
 
   await page.getByRole('button', { name: 'Reset zoom' }).tap();
   await expect.poll(() => widthOf(page, '7')).toBe(wholeWidth);
   await tapSection(page, '6');
-  await expect(rows(page)).toHaveCount(4);
+  await expect(listingRows(page)).toHaveCount(4);
   await moveFingers(page, [fingers, { x: fingers.x, y: fingers.y - 120 }]);
   await expect
     .poll(async () => (await seatMap(page).boundingBox()).y, 'the page scrolls')
@@ -94,7 +95,7 @@ test('a drag with a mouse pans the chart without choosing a section', async ({ s
   await expect(seatMap(page)).not.toHaveAccessibleName(/highlighted/);
 
   await page.mouse.click(start.x + 60, start.y);
-  await expect(rows(page)).toHaveText([/Section 7 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section 7 ·/]);
 });
 
 test('a chart that staff trace takes over, and listings keep their sections', async ({ server, openApp }) => {
@@ -110,5 +111,5 @@ test('a chart that staff trace takes over, and listings keep their sections', as
   await expect(sectionShape(page, 'T4')).toBeVisible();
   await expect(shown(page, 'Approximate layout')).toBeHidden();
   await tapSection(page, 'T4');
-  await expect(rows(page)).toHaveText([/Section T4 ·/]);
+  await expect(listingRows(page)).toHaveText([/Section T4 ·/]);
 });
