@@ -15,11 +15,13 @@ export async function tapSection(page, label) {
 }
 
 const STEPS = 12;
+const REST_SECONDS = 0.2;
 
 /** Real touches through the browser's input pipeline. Each finger is `[from, to]`. */
 export async function moveFingers(page, ...fingers) {
   const session = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = (type, touchPoints, timestamp) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   const pointsAt = (progress) =>
     fingers.map(([from, to], id) => ({
       id,
@@ -29,7 +31,8 @@ export async function moveFingers(page, ...fingers) {
 
   await touch('touchStart', pointsAt(0));
   for (let step = 1; step <= STEPS; step++) await touch('touchMove', pointsAt(step / STEPS));
-  await touch('touchEnd', []);
+  // Fingers that lift while moving start a fling, and Chromium spends the next tap on stopping it.
+  await touch('touchEnd', [], Date.now() / 1000 + REST_SECONDS);
   await session.detach();
 }
 
