@@ -122,11 +122,15 @@ test('rows follow their seller’s name, sales and season seats', async ({
   });
 });
 
-test('comparables are three or more asking prices from the same zone', async ({ server, seller, game }) => {
+test('comparables are three or more other sellers’ prices in the same zone', async ({
+  server,
+  seller,
+  game,
+}) => {
   const list = (sectionLabel, pricePerTicketCents) =>
     server.list(seller, game, { sectionLabel, pricePerTicketCents });
-  const compare = async (query) =>
-    (await seller.ok.get(`/api/games/${game.id}/comparables?${query}`)).comparables;
+  const compare = async (query, viewer = server.guest) =>
+    (await viewer.ok.get(`/api/games/${game.id}/comparables?${query}`)).comparables;
   await Promise.all([list('112', 900), list('113', 3000), list('7', 20000), list('Suite', 50000)]);
   expect(await compare(`sectionId=${section(112)}`)).toBeNull();
 
@@ -137,6 +141,7 @@ test('comparables are three or more asking prices from the same zone', async ({ 
     medianCents: 2500,
     highCents: 10000,
   });
+  expect(await compare(`sectionId=${section(112)}`, seller)).toBeNull();
   expect([await compare(`sectionId=${section(7)}`), await compare('')]).toEqual([null, null]);
 });
 

@@ -44,8 +44,8 @@ export class BrowseController {
   }
 
   @Get('games/:id/comparables')
-  @Bind(IdParam(), Query({ schema: sectionQuery }))
-  async comparables(gameId, { sectionId }) {
-    return { comparables: await this.seatFinder.comparables(gameId, sectionId) };
+  @Bind(Viewer(), IdParam(), Query({ schema: sectionQuery }))
+  async comparables(viewer, gameId, { sectionId }) {
+    return { comparables: await this.seatFinder.comparables(viewer, gameId, sectionId) };
   }
 }

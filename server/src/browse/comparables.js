@@ -1,11 +1,12 @@
 const FEWEST_TO_COMPARE = 3;
 
-/** What sellers ask in one zone of the chart, or null where too few do for it to mean anything. */
-export function comparables(board, { sections }, zone) {
+/** What other sellers ask in one zone of the chart, or null where too few do for it to mean anything. */
+export function comparables(board, { sections }, zone, viewer) {
   if (!zone) return null;
   const prices = sections
     .filter((section) => section.zone === zone)
     .flatMap(({ label }) => board.section(label).listings)
+    .filter(({ sellerId }) => sellerId !== viewer?.id)
     .map(({ pricePerTicketCents }) => pricePerTicketCents)
     .sort((one, other) => one - other);
   if (prices.length < FEWEST_TO_COMPARE) return null;

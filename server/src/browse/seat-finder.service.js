@@ -36,9 +36,9 @@ export class SeatFinder {
     );
   }
 
-  async comparables(gameId, sectionId) {
-    const { view, game, venue, board } = await this.#open(null, gameId);
-    return comparables(board, venue, view.catalog.section(game, sectionId)?.zone);
+  async comparables(viewer, gameId, sectionId) {
+    const { view, game, venue, board } = await this.#open(viewer, gameId);
+    return comparables(board, venue, view.catalog.section(game, sectionId)?.zone, viewer);
   }
 
   async #open(viewer, gameId) {
