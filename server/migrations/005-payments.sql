@@ -44,6 +44,7 @@ CREATE TABLE provider_calls (
   -- No longer wanted: it is only finished if the provider already has it.
   withdrawn boolean NOT NULL DEFAULT false,
   attempts integer NOT NULL DEFAULT 0,
+  -- Null while a job is waiting to try it, so that a backlog is never queued twice, and once it has ended.
   next_try_at timestamptz,
   created_at timestamptz NOT NULL
 );

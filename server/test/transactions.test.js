@@ -1,5 +1,8 @@
+import { HOUR } from '@beehive-seats/core/time';
 import { expect, vi } from 'vitest';
+import { CALL_TASK } from '../src/payments/provider-calls.service.js';
 import { Changes } from '../src/platform/changes.service.js';
+import { Transaction } from '../src/platform/transaction.js';
 import { test } from './support/shared-server.js';
 
 test.for([
@@ -36,4 +39,12 @@ test('after losing every connection, the server and its jobs carry on', async ({
   );
   await expect.poll(async () => (await server.guest.get('/api/ready')).status).toBe(200);
   expect(await server.buy(buyer, listing)).toMatchObject({ payment: 'held' });
+});
+
+test('a capture that waits in a backlog is not queued again', async ({ server, buyer, listing }) => {
+  const request = await server.orderRequest(buyer, listing);
+  const enqueue = vi.spyOn(Transaction.prototype, 'enqueue').mockImplementation(() => {});
+  await server.checkOut(buyer, request);
+  await server.advance(HOUR);
+  expect(enqueue.mock.calls.filter(([task]) => task === CALL_TASK)).toHaveLength(1);
 });

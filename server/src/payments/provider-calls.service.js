@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, SECOND, after } from '@beehive-seats/core/time';
+import { DAY, MINUTE, after } from '@beehive-seats/core/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
 import { CLOCK } from '../platform/tokens.js';
 import { ProviderCall } from './payment.entities.js';
 
 export const CALL_TASK = 'call-provider';
-
-/** How long one try may take, the provider's time-outs included, before the sweep starts another. */
-export const TRY_LEASE = 45 * SECOND;
 
 /** The result of a call that was dropped before the provider saw it. */
 export const NOT_SENT = { status: 'failed', reason: 'Not sent' };
@@ -41,7 +38,7 @@ export class ProviderCalls {
     tx.write(
       `INSERT INTO provider_calls (id, checkout_id, kind, amount_cents, payment_ref, account_id, next_try_at, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
-      [id, checkoutId, kind, amountCents, paymentRef, accountId, notBefore ?? after(now, TRY_LEASE), now],
+      [id, checkoutId, kind, amountCents, paymentRef, accountId, notBefore, now],
     );
     if (!notBefore) tx.enqueue(CALL_TASK, { id, attempts: 0 });
   }

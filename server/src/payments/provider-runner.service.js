@@ -5,8 +5,11 @@ import { Jobs } from '../platform/jobs.service.js';
 import { Sweeper } from '../platform/sweeper.service.js';
 import { CLOCK } from '../platform/tokens.js';
 import { ProviderCall } from './payment.entities.js';
-import { CALL_TASK, NOT_SENT, ProviderCalls, TRY_LEASE } from './provider-calls.service.js';
+import { CALL_TASK, NOT_SENT, ProviderCalls } from './provider-calls.service.js';
 import { Provider, ProviderSilent } from './provider.service.js';
+
+// How long one try may take, the provider's time-outs included, before the sweep starts another.
+const TRY_LEASE = 45 * SECOND;
 
 const delayAfter = (attempts) => Math.min(15 * MINUTE, 2 ** attempts * SECOND);
 
@@ -64,12 +67,12 @@ export class ProviderRunner {
   #queueDue(now) {
     return this.database.transaction(async (tx) => {
       const due = await tx.rows(
-        `UPDATE provider_calls SET next_try_at = $2
+        `UPDATE provider_calls SET next_try_at = NULL
          WHERE id = ANY(ARRAY(
            SELECT id FROM provider_calls WHERE next_try_at <= $1
            ORDER BY next_try_at LIMIT 100 FOR NO KEY UPDATE SKIP LOCKED))
          RETURNING id, attempts`,
-        [now, after(now, TRY_LEASE)],
+        [now],
       );
       for (const call of due) tx.enqueue(CALL_TASK, call);
       return due.length;

@@ -7,7 +7,8 @@ import { Database } from './database.service.js';
 import { Sweeper } from './sweeper.service.js';
 import { LOGGER, SETTINGS } from './tokens.js';
 
-const CONCURRENCY = 16;
+// Jobs queue with requests for the pool. With fewer workers, a long rush of checkouts outruns their captures.
+const CONCURRENCY = 64;
 
 /** Runs what `tx.enqueue` queued. A job must end within a minute and be safe to run twice. */
 @Injectable()

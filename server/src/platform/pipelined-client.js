@@ -16,6 +16,10 @@ export class PipelinedClient extends pg.Client {
       this.#socket.cork();
       process.nextTick(() => this.#socket.uncork());
     }
-    return super.query(...statement);
+    const answer = super.query(...statement);
+    if (statement[0] !== 'START TRANSACTION') return answer;
+    // TypeORM would wait for this. It fails only with its connection, and then so does the next statement.
+    answer.catch(() => {});
+    return Promise.resolve();
   }
 }
