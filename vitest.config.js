@@ -18,6 +18,8 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     // Loading Nest afresh for each file would take longer than most files' tests.
     isolate: false,
+    // More would use up the 100 connections that PostgreSQL allows by default.
+    maxWorkers: 3,
     restoreMocks: true,
     testTimeout: 90_000,
     hookTimeout: 90_000,

@@ -15,6 +15,7 @@ export default defineConfig({
   },
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

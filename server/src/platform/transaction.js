@@ -1,3 +1,4 @@
+import { QueryRunnerAlreadyReleasedError } from 'typeorm';
 import { CHANNEL } from './changes.service.js';
 import { columnsOf } from './entity.js';
 import { Queries } from './queries.js';
@@ -39,6 +40,8 @@ export class Transaction extends Queries {
   }
 
   rows(sql, parameters) {
+    // By now the connection may be in someone else's transaction.
+    if (this.manager.queryRunner.isReleased) throw new QueryRunnerAlreadyReleasedError();
     return runStatement(this.#client, sql, parameters);
   }
 

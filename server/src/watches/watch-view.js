@@ -1,21 +1,18 @@
 import { isOnSale } from '@beehive-seats/core/games';
+import { cheapestOffers } from './cheapest-offers.js';
 
-// The lowest asking price for each quantity is enough to find the lowest all-in price.
 const WATCHES = `
   SELECT w.id, w.user_id, w.game_id, w.listing_id, w.last_notified_cents, l."row",
          coalesce(w.section_label, l.section_label) AS section_label,
          ARRAY(
            SELECT json_build_object(
-             'quantityAvailable', quantity_available, 'pricePerTicketCents', min(price_per_ticket_cents)
+             'quantityAvailable', quantity_available, 'pricePerTicketCents', price_per_ticket_cents
            )
            FROM (
              SELECT l.quantity_available, l.price_per_ticket_cents WHERE l.status = 'active'
              UNION ALL
-             SELECT quantity_available, price_per_ticket_cents FROM listings
-             WHERE w.listing_id IS NULL AND game_id = w.game_id AND status = 'active'
-               AND section_label = coalesce(w.section_label, section_label)
+             ${cheapestOffers('w.game_id', 'w.section_label')} WHERE w.listing_id IS NULL
            ) covered
-           GROUP BY quantity_available
          ) AS offers
   FROM watches w JOIN games g ON g.id = w.game_id LEFT JOIN listings l ON l.id = w.listing_id
   WHERE w.id = ANY($1)

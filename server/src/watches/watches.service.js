@@ -9,6 +9,7 @@ import { Listing } from '../listings/listing.entity.js';
 import { Viewpoints } from '../listings/viewpoints.service.js';
 import { Database } from '../platform/database.service.js';
 import { Sweeper } from '../platform/sweeper.service.js';
+import { cheapestOffers } from './cheapest-offers.js';
 import { viewWatches } from './watch-view.js';
 import { Watch } from './watch.entity.js';
 
@@ -25,13 +26,11 @@ const currentWatches = (queries, { viewer, catalog, now }) =>
     [viewer.id, catalog.upcomingGames(now).map(({ id }) => id)],
   );
 
-const askingPrice = (tx, { gameId, listingId, sectionLabel }) =>
-  tx
-    .of(Listing)
-    .minimum(
-      'pricePerTicketCents',
-      listingId ? { id: listingId } : { gameId, status: 'active', ...(sectionLabel && { sectionLabel }) },
-    );
+async function askingPrice(tx, { gameId, listingId, sectionLabel }) {
+  if (listingId) return tx.of(Listing).minimum('pricePerTicketCents', { id: listingId });
+  const sql = `SELECT min(price_per_ticket_cents) FROM (${cheapestOffers('$1', '$2')}) offers`;
+  return (await tx.row(sql, [gameId, sectionLabel])).min;
+}
 
 async function addWatch(tx, view, target) {
   await lockAccount(tx, view.viewer.id);
