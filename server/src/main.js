@@ -19,9 +19,12 @@ async function loadProvider(setting, name) {
 
 async function start() {
   const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  // graphile-worker leaks a rejection when it stops with the database away. `Jobs` starts it again.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
   const app = await createServer({
     settings,
-    logger: createLogger(settings.logLevel),
+    logger,
     clock: { now: () => new Date() },
     payments: await loadProvider('PAYMENT_PROVIDER', settings.paymentProvider),
     texts: smsGateway(settings.smsGateway),
