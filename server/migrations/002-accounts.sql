@@ -16,9 +16,12 @@ CREATE TABLE users (
   alerts jsonb NOT NULL DEFAULT '{"sales": true, "transfers": true, "priceDrops": true, "reminders": true}',
   suspended_at timestamptz,
   deleted_at timestamptz,
+  -- Only for an account deleted while suspended, so that its number can't start afresh.
+  suspended_phone_hash text,
   last_active_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX users_by_suspended_phone ON users (suspended_phone_hash) WHERE suspended_phone_hash IS NOT NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
+import { AlertsModule } from '../alerts/alerts.module.js';
 import { LimitsModule } from '../limits/limits.module.js';
 import { AccountsController } from './accounts.controller.js';
 import { Accounts } from './accounts.service.js';
@@ -11,9 +12,10 @@ import { Phones } from './phones.service.js';
 import { SessionGuard } from './session.guard.js';
 import { SessionsController } from './sessions.controller.js';
 import { Sessions } from './sessions.service.js';
+import { SuspendedNumbers } from './suspended-numbers.service.js';
 
 @Module({
-  imports: [LimitsModule],
+  imports: [AlertsModule, LimitsModule],
   controllers: [AccountsController, SessionsController, PasswordResetsController],
   providers: [
     Accounts,
@@ -22,8 +24,9 @@ import { Sessions } from './sessions.service.js';
     Passwords,
     Phones,
     Sessions,
+    SuspendedNumbers,
     { provide: APP_GUARD, useClass: SessionGuard },
   ],
-  exports: [Passwords, Sessions],
+  exports: [Passwords, Sessions, SuspendedNumbers],
 })
 export class AccountsModule {}

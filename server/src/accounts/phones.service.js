@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Not } from 'typeorm';
+import { Alerts } from '../alerts/alerts.service.js';
 import { ApiError } from '../http/api-error.js';
 import { violates } from '../platform/database-errors.js';
 import { Database } from '../platform/database.service.js';
@@ -8,6 +9,7 @@ import { codeText } from './code-text.js';
 import { Codes } from './codes.service.js';
 import { Passwords } from './passwords.service.js';
 import { lockAccount } from './standing.js';
+import { SuspendedNumbers } from './suspended-numbers.service.js';
 import { userView } from './user-view.js';
 import { User } from './user.entity.js';
 
@@ -20,15 +22,23 @@ const textRefused = () =>
   );
 const textFailed = () => new ApiError(502, 'text_failed', 'We couldn’t send your code just now. Try again.');
 
+const SUSPENSION_NOTICE = {
+  type: 'standing',
+  title: 'Your account is suspended',
+  body: 'Your number belonged to a suspended account, so you can’t buy or sell. If the number is new to you, contact support.',
+};
+
 const subjectOf = (user) => `phone:${user.id}`;
 
 @Injectable()
-@Dependencies(Database, Codes, Passwords, TEXTS, CLOCK, LOGGER)
+@Dependencies(Database, Codes, Passwords, SuspendedNumbers, Alerts, TEXTS, CLOCK, LOGGER)
 export class Phones {
-  constructor(database, codes, passwords, texts, clock, logger) {
+  constructor(database, codes, passwords, suspendedNumbers, alerts, texts, clock, logger) {
     this.database = database;
     this.codes = codes;
     this.passwords = passwords;
+    this.suspendedNumbers = suspendedNumbers;
+    this.alerts = alerts;
     this.texts = texts;
     this.clock = clock;
     this.logger = logger;
@@ -55,11 +65,23 @@ export class Phones {
         const user = await lockAccount(tx, viewer.id);
         const phone = { phoneE164, phoneVerifiedAt: this.clock.now() };
         await tx.of(User).update(user.id, phone);
+        // Only now: taking the number waits for a deletion that is freeing it.
+        const suspension = await this.#inheritSuspension(tx, user, phoneE164);
         tx.announce('account', { userId: user.id });
-        return userView({ ...user, ...phone });
+        return userView({ ...user, ...phone, ...suspension });
       });
     } catch (error) {
       throw violates(error, 'users_phone_e164_key') ? phoneTaken() : error;
     }
+  }
+
+  async #inheritSuspension(tx, user, phoneE164) {
+    const suspendedAt = await this.suspendedNumbers.takeSuspension(tx, phoneE164);
+    if (!suspendedAt) return null;
+    // An account that already trades is not put at risk by a change of number.
+    if (user.phoneVerifiedAt) throw phoneTaken();
+    await tx.of(User).update(user.id, { suspendedAt });
+    await this.alerts.send(tx, [{ userId: user.id, ...SUSPENSION_NOTICE }]);
+    return { suspendedAt };
   }
 }
