@@ -44,7 +44,7 @@ test('right sign-ins don’t count, and a lockout ends when it said it would', a
   const { body, headers } = await signIn(password);
   expect(body).toEqual({
     code: 'too_many_requests',
-    message: 'Too many wrong passwords. Try again in 10 minutes.',
+    message: 'Too many wrong passwords. Try again in 10 minutes, or reset your password.',
     retryAfterSeconds: 600,
   });
   expect(headers.get('retry-after')).toBe('600');

@@ -19,13 +19,13 @@ export class PasswordResetsController {
   @Bind(Body({ schema: passwordResetRequest }), Ip())
   async request({ email }, address) {
     await this.limits.countAddress('resetsFromAddress', address);
-    await this.resets.request(email);
+    await this.resets.request(email, address);
   }
 
   @Post('confirm')
   @HttpCode(200)
-  @Bind(Body({ schema: passwordReset }), Device())
-  confirm(reset, device) {
-    return this.resets.confirm(reset, device);
+  @Bind(Body({ schema: passwordReset }), Ip(), Device())
+  confirm(reset, address, device) {
+    return this.resets.confirm(reset, address, device);
   }
 }

@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { IsNull, Not } from 'typeorm';
 import { ApiError } from '../http/api-error.js';
+import { Limits } from '../limits/limits.service.js';
+import { claimantOf } from '../limits/network.js';
 import { Database } from '../platform/database.service.js';
 import { LOGGER, TEXTS } from '../platform/tokens.js';
 import { codeText } from './code-text.js';
@@ -17,10 +19,11 @@ const subjectOf = (email) => `reset:${hash('sha256', email)}`;
 
 /** Every email gets a code, even one with nobody to send it to, so no answer tells whether it has an account. */
 @Injectable()
-@Dependencies(Database, Codes, Passwords, Sessions, TEXTS, LOGGER)
+@Dependencies(Database, Limits, Codes, Passwords, Sessions, TEXTS, LOGGER)
 export class PasswordResets {
-  constructor(database, codes, passwords, sessions, texts, logger) {
+  constructor(database, limits, codes, passwords, sessions, texts, logger) {
     this.database = database;
+    this.limits = limits;
     this.codes = codes;
     this.passwords = passwords;
     this.sessions = sessions;
@@ -28,10 +31,11 @@ export class PasswordResets {
     this.logger = logger;
   }
 
-  async request(email) {
+  async request(email, address) {
     const user = await this.database.of(User).findOneBy({ email, phoneE164: Not(IsNull()) });
     const { id: userId, phoneE164 } = user ?? NOBODY;
     try {
+      await this.limits.count('resetCodesForClaimant', claimantOf(email, address));
       const { code } = await this.codes.issue(subjectOf(email), { userId, phoneE164 });
       if (user) this.#sendInBackground(codeText(phoneE164, code, 'password reset'));
     } catch (error) {
@@ -40,7 +44,8 @@ export class PasswordResets {
     }
   }
 
-  confirm({ email, code, password }, device) {
+  async confirm({ email, code, password }, address, device) {
+    await this.limits.count('resetAttemptsByClaimant', claimantOf(email, address));
     return this.codes.redeem(subjectOf(email), code, async (tx, { userId, phoneE164 }) => {
       const user = userId && (await lockAccount(tx, userId));
       if (!user || user.phoneE164 !== phoneE164) throw codeExpired();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
 import { Limits } from '../limits/limits.service.js';
+import { claimantOf } from '../limits/network.js';
 import { Database } from '../platform/database.service.js';
 import { Codes } from './codes.service.js';
 import { hashSecret, matchesSecret } from './secrets.js';
@@ -28,11 +29,16 @@ export class Passwords {
     this.codes = codes;
   }
 
-  async signIn({ email, password }, device) {
+  async signIn({ email, password }, address, device) {
     const user = await this.database.of(User).findOneBy({ email });
     const passwordHash = user?.passwordHash ?? (await this.#decoyHash);
     const check = () => matchesSecret(passwordHash, password);
-    if (!(await this.limits.countFailure('failedSignIns', email, check))) throw wrongCredentials();
+    const isRight = await this.limits.countFailure(
+      'failedSignInsByClaimant',
+      claimantOf(email, address),
+      () => this.limits.countFailure('failedSignInsForEmail', email, check),
+    );
+    if (!isRight) throw wrongCredentials();
 
     return this.database.transaction(async (tx) => {
       if (!(await lockIfUnchanged(tx, user))) throw wrongCredentials();

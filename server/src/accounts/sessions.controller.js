@@ -22,7 +22,7 @@ export class SessionsController {
   @Bind(Body({ schema: credentials }), Ip(), Device())
   async signIn(given, address, device) {
     await this.limits.countAddress('signInsFromAddress', address);
-    return this.passwords.signIn(given, device);
+    return this.passwords.signIn(given, address, device);
   }
 
   @Get()

@@ -48,7 +48,7 @@ export class Limits {
   }
 
   async #consume(name, subject) {
-    const { per, what } = LIMITS[name];
+    const { per, what, wayOut } = LIMITS[name];
     const now = millis(this.clock.now());
     // The library keeps its own time, so the key names our clock's window. Hashing keeps emails and numbers out.
     const key = `${Math.floor(now / per)}:${hash('sha256', subject)}`;
@@ -57,7 +57,7 @@ export class Limits {
       return key;
     } catch (outcome) {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
-      throw tryLater('too_many_requests', `Too many ${what}.`, per - (now % per));
+      throw tryLater('too_many_requests', `Too many ${what}.`, per - (now % per), wayOut);
     }
   }
 }

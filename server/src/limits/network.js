@@ -6,3 +6,6 @@ export function networkOf(address) {
   const ip = ipaddr.process(address);
   return ip.kind() === 'ipv6' ? ip.parts.slice(0, 4).join(':') : ip.toString();
 }
+
+/** Whoever gives this email from this address, be it the owner or a stranger. */
+export const claimantOf = (email, address) => `${networkOf(address)} ${email}`;

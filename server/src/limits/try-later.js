@@ -8,7 +8,7 @@ function formatWait(wait) {
   return countOf(Math.ceil(wait / HOUR), 'hour');
 }
 
-export const tryLater = (code, reason, wait) =>
-  new ApiError(429, code, `${reason} Try again in ${formatWait(wait)}.`, {
+export const tryLater = (code, reason, wait, wayOut) =>
+  new ApiError(429, code, `${reason} Try again in ${formatWait(wait)}${wayOut ? `, or ${wayOut}` : ''}.`, {
     retryAfterSeconds: Math.ceil(wait / SECOND),
   });

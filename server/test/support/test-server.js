@@ -12,13 +12,14 @@ const TEST_START = '2027-01-08T17:00:00.000Z';
 
 /**
  * The real server on a database of its own, with a clock that stands at `now` until it is moved.
- * The other options (`texts`, `push`, `logger`, `limitByAddress`) replace what the dev server hands in.
+ * `environment` adds settings. The other options (`texts`, `push`, `logger`, `limitByAddress`) replace what the dev
+ * server hands in.
  */
-export async function startTestServer({ now = TEST_START, ...services } = {}) {
+export async function startTestServer({ now = TEST_START, environment, ...services } = {}) {
   const databaseUrl = siblingDatabaseUrl(`beehive_test_${randomUUID().replaceAll('-', '')}`);
   await ensureDatabase(databaseUrl);
   const options = {
-    environment: { DATABASE_URL: databaseUrl, PORT: '0', DATABASE_POOL_SIZE: '8' },
+    environment: { DATABASE_URL: databaseUrl, PORT: '0', DATABASE_POOL_SIZE: '8', ...environment },
     clock: stoppedClock(now),
     payments: new PaymentsSandbox(),
     ...services,
