@@ -17,7 +17,7 @@ async function sendSeatsForReview(page) {
 
 const queuedVerification = async (staff) => /verification approve (\S+)/.exec(await staff('queue'))[1];
 
-test('season seats go from a photo, through the staff command, to a badge on Game', async ({
+test('season seats go from a photo, through the staff command, to a badge on an open Game', async ({
   server,
   openApp,
 }) => {
@@ -36,7 +36,6 @@ test('season seats go from a photo, through the staff command, to a badge on Gam
   const staff = await staffCommand(server);
   await staff('verification', 'approve', await queuedVerification(staff));
   await expect(shown(page, 'In review')).toBeHidden();
-  await fan.reload();
   await expect(badged).toHaveText([/^Section 7 ·/]);
 });
 

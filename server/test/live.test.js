@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@beehive-seats/core/time';
+import { DAY, MINUTE } from '@beehive-seats/core/time';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, vi } from 'vitest';
+import { apiClient } from '../../dev/server/api-client.js';
 import { Sessions } from '../src/accounts/sessions.service.js';
-import { cutOffChanges, reprice, test } from './support/shared-server.js';
+import { uploadPhoto } from './support/photos.js';
+import { cutOffChanges, reprice, rowsOf, test } from './support/shared-server.js';
 
 const next = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
 
@@ -56,6 +58,32 @@ test('followers on any server hear of new, repriced and sold listings, and of th
   await expectHeard('game', () => staff.ok.put('/api/staff/config', { serviceFeeCents: 900 }));
   await expectHeard('game', () => staff.ok.patch(`/api/staff/games/${game.id}`, { status: 'postponed' }));
   expect(await gone.heard()).toEqual([]);
+});
+
+test('followers hear of a seller’s new badge, but not that a seller was active', async ({
+  server,
+  staff,
+  seller,
+  game,
+  listing: { sectionLabel, row },
+}) => {
+  const [neighbor, otherGame] = [await server.newSeller(), await server.newGame()];
+  await server.list(neighbor, otherGame);
+  const photo = await uploadPhoto(seller);
+  const seats = { teamId: game.teamId, sectionLabel, row, photoId: photo.id };
+  const verification = await seller.ok.post('/api/me/verifications', seats);
+  await server.advance(2 * MINUTE);
+
+  // Started only now, so that it has heard nothing of the listings themselves.
+  const twin = await server.startTwin();
+  onTestFinished(twin.stop);
+  const { follow, heard } = await connect(twin);
+  await Promise.all([follow(game.id), follow(otherGame.id)]);
+  await neighbor.ok.get('/api/me');
+  await staff.ok.post(`/api/staff/verifications/${verification.id}/approve`);
+
+  await expect.poll(heard).toEqual([{ name: 'listings', gameId: game.id }]);
+  expect(await rowsOf(apiClient(twin.url), game)).toMatchObject([{ seasonVerified: true }]);
 });
 
 test('a burst of changes is one event at once and one after', async ({ server }) => {

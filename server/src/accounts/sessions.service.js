@@ -118,7 +118,7 @@ export class Sessions {
       await tx
         .of(Session)
         .update(viewer.sessionId, { lastUsedAt: now, expiresAt: after(now, IDLE_LIFETIME) });
-      if (noted?.isSelling) tx.announce('seller', { userId: viewer.id });
+      if (noted?.isSelling) tx.announce('seller', { userId: viewer.id, onlyActivity: true });
       return noted ? { ...viewer, lastActiveAt: now } : viewer;
     });
   }

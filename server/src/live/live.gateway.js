@@ -13,6 +13,8 @@ import { throttleByKey } from './throttle.js';
 const MAX_MESSAGE_BYTES = 1024;
 const LISTINGS_GAP_MS = 250;
 
+const GAMES_OF_SELLER = `SELECT DISTINCT game_id FROM listings WHERE seller_id = $1 AND status = 'active'`;
+
 /** Tells open apps what has changed. `Changes` reaches every process, so each serves only its own sockets. */
 @WebSocketGateway({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES })
 @Dependencies(Sessions, Changes, Database, Sweeper, LOGGER)
@@ -58,8 +60,20 @@ export class LiveGateway {
     const tell = (event, gameId) => this.clients.to(gameRoom(gameId)).emit(event, { gameId });
     const listingsChanged = throttleByKey((gameId) => tell('listings', gameId), LISTINGS_GAP_MS);
     this.changes.on('listing', ({ gameId }) => listingsChanged(gameId));
+    this.changes.on('seller', async ({ userId, onlyActivity }) => {
+      // Every active seller is announced once a minute, which would keep a busy game's followers refetching.
+      if (onlyActivity || this.clients.sockets.size === 0) return;
+      for (const { gameId } of await this.#gamesOf(userId)) listingsChanged(gameId);
+    });
     this.changes.on('catalog', ({ gameId }) => {
       for (const id of gameId ? [gameId] : gamesAmong(this.clients.adapter.rooms.keys())) tell('game', id);
+    });
+  }
+
+  #gamesOf(sellerId) {
+    return this.database.rows(GAMES_OF_SELLER, [sellerId]).catch((error) => {
+      this.logger.warn({ err: error }, 'Could not find a changed seller’s games');
+      return [];
     });
   }
 
