@@ -24,8 +24,9 @@ function mergePages({ pages }) {
 /** Turns a `pagedList` hook's result into one whose `data` is a single list, and adds `loadMore`. */
 export function usePagedList(query) {
   const data = useMemo(() => query.data && mergePages(query.data), [query.data]);
+  // A list at its end asks on every render, so a page that failed must wait for a retry or a refresh.
   const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   };
   return { ...query, data, currentData: query.currentData && data, loadMore };
 }

@@ -34,6 +34,6 @@ export function useGameListings({ gameId, sectionId, quantity }) {
     error: list.isFetching ? undefined : list.error,
     loadMore: list.loadMore,
     refetch,
-    retry: loaded ? list.loadMore : refetch,
+    retry: loaded ? list.fetchNextPage : refetch,
   };
 }

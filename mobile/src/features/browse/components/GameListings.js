@@ -10,11 +10,14 @@ import { SeatMap } from '../../seatMap/components/SeatMap';
 import { useVenue } from '../../seatMap/useVenue';
 import { primeListing } from '../browseApi';
 import { useGameListings } from '../useGameListings';
-import { useRowAnchoring } from '../useRowAnchoring';
+import { useSteadyRows } from '../useSteadyRows';
 import { GameFilters } from './GameFilters';
 import { ListEnd } from './ListEnd';
 import { ListingRow } from './ListingRow';
 import { NoListings } from './NoListings';
+
+const keyOf = ({ id }) => id;
+const typeOf = ({ header }) => (header ? 'header' : 'row');
 
 export function GameListings({ game, firstSectionId, now }) {
   const styles = useStyles();
@@ -23,7 +26,6 @@ export function GameListings({ game, firstSectionId, now }) {
   const venue = useVenue(game);
   const [chosenId, setChosenId] = useState(firstSectionId);
   const [quantity, setQuantity] = useState();
-  const { onHeaderLayout, ...anchoring } = useRowAnchoring();
 
   const gameId = game.id;
   const section = venue.sections.find(({ id }) => id === chosenId);
@@ -31,6 +33,7 @@ export function GameListings({ game, firstSectionId, now }) {
   // After a tap the rows are drawn first, and the chips a frame later.
   const chipSection = useDeferredValue(section);
   const listings = useGameListings({ gameId, sectionId, quantity });
+  const { rows, onScroll, onHeaderLayout } = useSteadyRows(listings);
   const refresh = usePullToRefresh(listings.refetch);
 
   const toggleSection = useCallback(
@@ -51,40 +54,39 @@ export function GameListings({ game, firstSectionId, now }) {
     },
     [dispatch, navigation, game],
   );
-  // Under another filter it is another list, which must not scroll after a row of the last one.
-  const keyOf = useCallback((row) => `${sectionId} ${quantity} ${row.id}`, [sectionId, quantity]);
-  const renderRow = useCallback(
-    ({ item }) => <ListingRow row={item} now={now} onPress={openListing} />,
+  const renderItem = useCallback(
+    ({ item }) => item.header ?? <ListingRow row={item} now={now} onPress={openListing} />,
     [now, openListing],
+  );
+
+  const header = (
+    <Stack gap="sm" onLayout={onHeaderLayout} style={styles.header}>
+      {game.timeTba && (
+        <Notice icon="clock-outline">Start time to be announced. Tickets are good for whenever it is.</Notice>
+      )}
+      <SeatMap venue={venue} selectedId={sectionId} prices={listings.prices} onSelect={toggleSection} />
+      <GameFilters
+        gameId={gameId}
+        section={chipSection}
+        quantity={quantity}
+        onClearSection={clearSection}
+        onChangeQuantity={setQuantity}
+      />
+    </Stack>
   );
 
   return (
     <FlashList
       {...refresh}
-      {...anchoring}
-      data={listings.rows}
+      // The list holds its topmost item still. Were that a row, a new first row would push the map away.
+      data={[{ id: 'header', header }, ...rows]}
       keyExtractor={keyOf}
-      renderItem={renderRow}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      onScroll={onScroll}
       onEndReached={listings.loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Stack gap="sm" onLayout={onHeaderLayout} style={styles.header}>
-          {game.timeTba && (
-            <Notice icon="clock-outline">
-              Start time to be announced. Tickets are good for whenever it is.
-            </Notice>
-          )}
-          <SeatMap venue={venue} selectedId={sectionId} prices={listings.prices} onSelect={toggleSection} />
-          <GameFilters
-            gameId={gameId}
-            section={chipSection}
-            quantity={quantity}
-            onClearSection={clearSection}
-            onChangeQuantity={setQuantity}
-          />
-        </Stack>
-      }
       ListFooterComponent={
         listings.complete && listings.rows.length === 0 ? (
           <NoListings gameId={gameId} section={section} quantity={quantity} onClearFilters={clearFilters} />

@@ -4,10 +4,10 @@ import { Row } from '../../../components/Row';
 
 const PERK_ICONS = { parking: 'parking', club_cash: 'cash', other: 'gift-outline' };
 
-export function ListingBadges({ listing: { confirmedToday, seasonVerified, perks } }) {
+export function ListingBadges({ listing: { confirmedToday, seasonVerified, perks }, style }) {
   if (!confirmedToday && !seasonVerified && perks.length === 0) return null;
   return (
-    <Row wrap>
+    <Row wrap style={style}>
       {confirmedToday && <Pill label="Confirmed today" tone="good" icon="check-circle" />}
       {seasonVerified && <Pill label="Season verified" tone="info" icon="check-decagram" />}
       {perks.map((perk, index) => (

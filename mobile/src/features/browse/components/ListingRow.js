@@ -13,8 +13,8 @@ export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
   const styles = useStyles();
   const roomForWords = useRoomForWords();
   return (
-    <Card testID="listing-row" onPress={() => onPress(row)} style={styles.card}>
-      <View style={styles.offer}>
+    <Card testID="listing-row" disabled={row.gone} onPress={() => onPress(row)} style={styles.card}>
+      <View style={[styles.offer, row.gone && styles.gone]}>
         <View style={[styles.place, roomForWords]}>
           <Text variant="heading">{formatPlace(row)}</Text>
           <Text variant="caption" tone="secondary">
@@ -23,11 +23,11 @@ export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
         </View>
         <AllInPrice quantity={row.quantity} eachCents={row.eachCents} totalCents={row.totalCents} />
       </View>
-      <ListingBadges listing={row} />
+      <ListingBadges listing={row} style={row.gone && styles.gone} />
       <View style={styles.seller}>
-        <Icon name="account-check" size={15} tone="secondary" />
+        <Icon name={row.gone ? 'close-circle-outline' : 'account-check'} size={15} tone="secondary" />
         <Text variant="small" tone="secondary" style={styles.record}>
-          {formatSellerRecord(row.seller, now)}
+          {row.gone ? 'Just sold or changed' : formatSellerRecord(row.seller, now)}
         </Text>
       </View>
     </Card>
@@ -37,6 +37,7 @@ export const ListingRow = memo(function ListingRow({ row, now, onPress }) {
 const useStyles = makeStyles(({ colors, spacing }) => ({
   card: { gap: 10, marginBottom: 10, paddingBottom: spacing.md },
   offer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  gone: { opacity: 0.4 },
   place: { gap: 3 },
   record: { flex: 1 },
   seller: {
