@@ -10,6 +10,12 @@ const TEXT_TASK = 'text-alert';
 // With the queue's growing delays this is about half an hour, after which the news is stale.
 const MAX_ATTEMPTS = 8;
 
+const TEXT_OF_JOB = `
+  SELECT n.id, n.title, n.body, u.phone_e164 AS phone
+  FROM json_to_record(wanted::json) AS job ("userId" uuid, position bigint)
+  JOIN notifications n ON n.user_id = job."userId" AND n.position = job.position
+  JOIN users u ON u.id = n.user_id AND u.phone_verified_at IS NOT NULL`;
+
 const asSentence = (title) => (/[.!?]$/.test(title) ? title : `${title}.`);
 
 // The queue logs and stores a failure, and a provider's message may quote what it was sent.
@@ -23,6 +29,7 @@ const rethrowWithout = (secrets) => (error) => {
 export class Delivery {
   constructor(database, jobs, texts, push, clock) {
     this.database = database;
+    this.findText = database.finder(TEXT_OF_JOB);
     this.texts = texts;
     this.push = push;
     this.clock = clock;
@@ -41,13 +48,8 @@ export class Delivery {
   }
 
   // A refusal is an answer and not an error, so it is never retried.
-  async #sendText({ userId, position }) {
-    const alert = await this.database.row(
-      `SELECT n.id, n.title, n.body, u.phone_e164 AS phone
-       FROM notifications n JOIN users u ON u.id = n.user_id
-       WHERE n.user_id = $1 AND n.position = $2 AND u.phone_verified_at IS NOT NULL`,
-      [userId, position],
-    );
+  async #sendText(job) {
+    const alert = await this.findText(job);
     if (!alert) return;
     const body = `Beehive Seats: ${asSentence(alert.title)} ${alert.body}`;
     await this.texts.send({ key: alert.id, to: alert.phone, body }).catch(rethrowWithout([alert.phone]));

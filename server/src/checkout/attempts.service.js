@@ -4,6 +4,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
 import { Charges } from '../payments/charges.service.js';
 import { Database } from '../platform/database.service.js';
+import { SharedTransactions } from '../platform/shared-transactions.js';
 import { Sweeper } from '../platform/sweeper.service.js';
 import { CLOCK } from '../platform/tokens.js';
 
@@ -22,6 +23,13 @@ const TOO_MANY = new ApiError(429, 'too_many_requests', 'Too many card attempts.
   retryAfterSeconds: HOUR / SECOND,
 });
 
+const OPEN_WITHIN_LIMITS = `
+  INSERT INTO checkouts (buyer_id, key, request_hash, total_cents, tried_at)
+  SELECT $1, $2, $3, $4, $5 FROM checkouts WHERE buyer_id = $1 AND status <> 'placed' AND tried_at > $6
+  HAVING count(*) FILTER (WHERE refusal->>'code' = 'card_declined') < ${MAX_DECLINES_AN_HOUR}
+     AND count(*) FILTER (WHERE status = 'open') < ${MAX_OPEN}
+  ON CONFLICT DO NOTHING RETURNING id, status, total_cents`;
+
 const fingerprint = (request) => hash('sha256', JSON.stringify(request), 'base64url');
 const stored = ({ status, code, message, details }) => JSON.stringify({ status, code, message, details });
 
@@ -31,6 +39,7 @@ const stored = ({ status, code, message, details }) => JSON.stringify({ status, 
 export class Attempts {
   constructor(database, charges, sweeper, clock) {
     this.database = database;
+    this.openings = new SharedTransactions(database);
     this.charges = charges;
     this.clock = clock;
     sweeper.add('release abandoned checkouts', (now) => database.transaction((tx) => this.#expire(tx, now)), {
@@ -56,14 +65,8 @@ export class Attempts {
   /** A new attempt, or the earlier one under this key. */
   async open(buyerId, key, request) {
     const now = this.clock.now();
-    const opened = await this.database.row(
-      `INSERT INTO checkouts (buyer_id, key, request_hash, total_cents, tried_at)
-       SELECT $1, $2, $3, $4, $5 FROM checkouts WHERE buyer_id = $1 AND status <> 'placed' AND tried_at > $6
-       HAVING count(*) FILTER (WHERE refusal->>'code' = 'card_declined') < ${MAX_DECLINES_AN_HOUR}
-          AND count(*) FILTER (WHERE status = 'open') < ${MAX_OPEN}
-       ON CONFLICT DO NOTHING RETURNING id, status, total_cents`,
-      [buyerId, key, fingerprint(request), request.expectedTotalCents, now, after(now, -HOUR)],
-    );
+    const values = [buyerId, key, fingerprint(request), request.expectedTotalCents, now, after(now, -HOUR)];
+    const opened = await this.openings.run([buyerId], (tx) => tx.row(OPEN_WITHIN_LIMITS, values));
     const attempt = opened ?? (await this.resume(buyerId, key, request));
     if (!attempt) throw TOO_MANY;
     return attempt;

@@ -7,9 +7,10 @@ import { Orders } from '../orders/orders.service.js';
 import { takeSeats } from '../orders/seat-stock.js';
 import { Provider } from '../payments/provider.service.js';
 import { Database } from '../platform/database.service.js';
+import { SharedTransactions } from '../platform/shared-transactions.js';
 import { CLOCK } from '../platform/tokens.js';
 import { Attempts } from './attempts.service.js';
-import { agreeTerms, quoteOffer, readOffer } from './offer.js';
+import { agreeTerms, lockOffer, offerFinder, quoteOffer } from './offer.js';
 import { newOrderCode } from './order-code.js';
 
 /** Records the attempt, authorizes the card, then takes the seats and writes the order. */
@@ -17,7 +18,8 @@ import { newOrderCode } from './order-code.js';
 @Dependencies(Database, Attempts, Provider, OrderFlow, Orders, CLOCK)
 export class Checkout {
   constructor(database, attempts, provider, flow, orders, clock) {
-    this.database = database;
+    this.findOffer = offerFinder(database);
+    this.placements = new SharedTransactions(database);
     this.attempts = attempts;
     this.provider = provider;
     this.flow = flow;
@@ -26,7 +28,7 @@ export class Checkout {
   }
 
   async quote(viewer, listingId, quantity) {
-    const offer = await readOffer(this.database, listingId);
+    const offer = await this.#offer(listingId);
     return quoteOffer(offer, viewer, quantity ?? offer.quantityAvailable, this.clock.now());
   }
 
@@ -47,10 +49,14 @@ export class Checkout {
     return { status, orderId: status === 'placed' ? id : null, error };
   }
 
+  async #offer(listingId) {
+    return found(await this.findOffer(listingId), 'listing');
+  }
+
   async #begin(buyer, key, request) {
     try {
       requireBuyer(buyer);
-      agreeTerms(await readOffer(this.database, request.listingId), buyer, request, this.clock.now());
+      agreeTerms(await this.#offer(request.listingId), buyer, request, this.clock.now());
     } catch (error) {
       // The seats may be gone because this very request bought them the first time it was sent.
       const earlier = await this.attempts.resume(buyer.id, key, request);
@@ -68,7 +74,7 @@ export class Checkout {
     if (status === 'failed') return fail({ refusal: new ApiError(402, 'card_declined', reason) });
 
     try {
-      const order = await this.database.transaction((tx) =>
+      const order = await this.placements.run([request.listingId, buyerId], (tx) =>
         this.#writeOrder(tx, { id, buyerId, paymentRef }, request),
       );
       return order ? { order } : fail({ paymentRef });
@@ -82,7 +88,7 @@ export class Checkout {
   async #writeOrder(tx, payment, request) {
     const [stillOpen, offer, buyer] = await Promise.all([
       this.attempts.markPlaced(tx, payment.id),
-      readOffer(tx, request.listingId, { lock: true }),
+      lockOffer(tx, request.listingId),
       lockAccount(tx, payment.buyerId),
     ]);
     if (!stillOpen) return null;

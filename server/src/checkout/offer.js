@@ -4,7 +4,7 @@ import { formatMoney } from '@beehive-seats/core/money';
 import { feeTermsFor, priceOrder } from '@beehive-seats/core/pricing';
 import { canSell, seatsForOrder } from '@beehive-seats/core/seats';
 import { startOfDenverDay } from '@beehive-seats/core/time';
-import { ApiError, found } from '../http/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { isConfirmedSince } from '../listings/listing-rules.js';
 import { gameColumn } from '../orders/game-column.js';
 
@@ -14,15 +14,16 @@ const SPLIT_REFUSALS = {
   all: 'These seats are sold all together.',
 };
 
+// A listing with its game and the fee, straight from the database: no cached price is ever charged.
 const OFFER = `
   SELECT l.id, seller_id, game_id, section_label, "row", seats_left, quantity_available, price_per_ticket_cents,
     split_rule, perks, status, confirmed_today_at, ${gameColumn('l.game_id')}, (SELECT service_fee_cents FROM config),
     (SELECT display_name FROM users WHERE id = seller_id) AS seller_name
-  FROM listings l WHERE l.id = $1`;
+  FROM listings l`;
 
-/** A listing with its game and the fee, straight from the database: no cached price is ever charged. */
-export const readOffer = async (queries, listingId, { lock = false } = {}) =>
-  found(await queries.row(lock ? `${OFFER} FOR NO KEY UPDATE` : OFFER, [listingId]), 'listing');
+export const offerFinder = (database) => database.finder(`${OFFER} WHERE l.id = wanted::uuid`);
+
+export const lockOffer = (tx, listingId) => tx.row(`${OFFER} WHERE l.id = $1 FOR NO KEY UPDATE`, [listingId]);
 
 /** The terms on which `buyer` (null for a guest) could order now, or the refusal that they would get. */
 export function quoteOffer(offer, buyer, quantity, now) {

@@ -2,6 +2,7 @@ import { MINUTE, SECOND, after } from '@beehive-seats/core/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../platform/database.service.js';
 import { Jobs } from '../platform/jobs.service.js';
+import { SharedTransactions } from '../platform/shared-transactions.js';
 import { Sweeper } from '../platform/sweeper.service.js';
 import { CLOCK } from '../platform/tokens.js';
 import { ProviderCall } from './payment.entities.js';
@@ -11,6 +12,12 @@ import { Provider, ProviderSilent } from './provider.service.js';
 // How long one try may take, the provider's time-outs included, before the sweep starts another.
 const TRY_LEASE = 45 * SECOND;
 
+// Counting the attempt claims it, so a job that was queued twice runs once.
+const CLAIM = `
+  UPDATE provider_calls SET attempts = attempts + 1, next_try_at = $3
+  WHERE id = $1 AND attempts = $2 AND status IN ('queued', 'pending')
+  RETURNING *, (SELECT listing_id FROM orders WHERE id = checkout_id)`;
+
 const delayAfter = (attempts) => Math.min(15 * MINUTE, 2 ** attempts * SECOND);
 
 /** Makes the queued provider calls, outside any transaction, until each has an answer. */
@@ -19,6 +26,8 @@ const delayAfter = (attempts) => Math.min(15 * MINUTE, 2 ** attempts * SECOND);
 export class ProviderRunner {
   constructor(database, provider, calls, jobs, sweeper, clock) {
     this.database = database;
+    this.claims = new SharedTransactions(database);
+    this.results = new SharedTransactions(database);
     this.provider = provider;
     this.calls = calls;
     this.clock = clock;
@@ -27,18 +36,14 @@ export class ProviderRunner {
   }
 
   async #try({ id, attempts }) {
-    // Counting the attempt claims it, so a job that was queued twice runs once.
-    const call = await this.database.row(
-      `UPDATE provider_calls SET attempts = attempts + 1, next_try_at = $3
-       WHERE id = $1 AND attempts = $2 AND status IN ('queued', 'pending') RETURNING *`,
-      [id, attempts, after(this.clock.now(), TRY_LEASE)],
-    );
+    const leaseEnd = after(this.clock.now(), TRY_LEASE);
+    const call = await this.claims.run([id], (tx) => tx.row(CLAIM, [id, attempts, leaseEnd]));
     if (!call) return;
 
     try {
       const result = await this.#resultOf(call);
       if (result.status === call.status) await this.#tryAgainAt(call, this.calls.nextPoll());
-      else await this.database.transaction((tx) => this.calls.record(tx, id, result));
+      else await this.#record(call, result);
     } catch (error) {
       if (!(error instanceof ProviderSilent)) throw error;
       await this.#tryAgainAt(call, after(this.clock.now(), delayAfter(call.attempts)));
@@ -58,6 +63,11 @@ export class ProviderRunner {
       paymentRef = authorization.ref;
     }
     return this.provider.move(kind, { key, reference: checkoutId, amountCents, paymentRef, accountId });
+  }
+
+  // A result can end its order, which puts seats back on the listing.
+  #record({ id, checkoutId, listingId }, result) {
+    return this.results.run([listingId ?? checkoutId], (tx) => this.calls.record(tx, id, result));
   }
 
   #tryAgainAt({ id, status }, nextTryAt) {

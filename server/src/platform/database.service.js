@@ -23,14 +23,17 @@ export class Database extends Queries {
   }
 
   /**
-   * Makes a function that finds the row that `sql` gives for the text `wanted`. Look-ups in the same turn of the
-   * event loop share a statement. Nothing is cached, so each sees all that committed before it.
+   * Makes a function that finds the row that `sql` gives for `wanted`, its argument as text (JSON, for an object).
+   * Look-ups in the same turn of the event loop share a statement. Nothing is cached, so each sees all that
+   * committed before it.
    */
   finder(sql) {
-    const forAll = `SELECT * FROM json_array_elements_text($1) AS asked (wanted), LATERAL (${sql} LIMIT 1) found`;
+    const forAll = `
+      SELECT asked.place, found.*
+      FROM json_array_elements_text($1) WITH ORDINALITY AS asked (wanted, place), LATERAL (${sql} LIMIT 1) found`;
     const findAll = async (values) => {
       const rows = await this.rows(forAll, [JSON.stringify(values)]);
-      return values.map((value) => rows.find(({ wanted }) => wanted === value));
+      return values.map((_, index) => rows.find(({ place }) => place === index + 1));
     };
     const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate });
     return (value) => loader.load(value);
