@@ -109,6 +109,23 @@ describe('the total shown is the total paid', () => {
     expect(await moneyMoved(server)).toEqual([]);
   });
 
+  test.for([
+    [['authorize timeout'], []],
+    [['authorize lost-answer', 'find timeout'], RELEASED],
+  ])(
+    'after %j and a new price, a retry authorizes nothing and leaves no hold',
+    async ([faults, moved], { server, buyer, seller, listing }) => {
+      const request = await server.orderRequest(buyer, listing);
+      await strike(server, ...faults);
+      await server.checkOut(buyer, request, 'key');
+      await seller.ok.patch(`/api/listings/${listing.id}`, { pricePerTicketCents: 4000 });
+
+      expect(refusalOf(await server.checkOut(buyer, request, 'key'))).toBe('412 total_changed');
+      await server.advance(10 * MINUTE);
+      expect(await moneyMoved(server)).toEqual(moved);
+    },
+  );
+
   test('a fee that changes during the authorization releases it', async ({
     server,
     buyer,

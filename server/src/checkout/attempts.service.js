@@ -78,8 +78,11 @@ export class Attempts {
     return Boolean(await tx.row(sql, [id]));
   }
 
-  /** Ends an attempt that is still open, and gives it as it ended. Unless it became an order, its hold is released. */
-  fail(id, { refusal = EXPIRED, paymentRef }) {
+  /**
+   * Ends an attempt that is still open, and gives it as it ended. Unless it became an order, its hold is released:
+   * later if its authorization is `unanswered`, as that may still be on its way.
+   */
+  fail(id, { refusal = EXPIRED, paymentRef, unanswered }) {
     return this.database.transaction(async (tx) => {
       const ended = await tx.row(
         `UPDATE checkouts SET status = CASE WHEN status = 'open' THEN 'failed' ELSE status END,
@@ -87,8 +90,9 @@ export class Attempts {
          WHERE id = $1 RETURNING *`,
         [id, stored(refusal)],
       );
-      if (paymentRef && ended.status === 'failed')
-        this.charges.queue(tx, 'release', { ...ended, paymentRef });
+      if (ended.status === 'placed') return ended;
+      if (paymentRef) this.charges.queue(tx, 'release', { ...ended, paymentRef });
+      if (unanswered) this.charges.queue(tx, 'release', ended, after(ended.triedAt, ABANDONED_AFTER));
       return ended;
     });
   }

@@ -28,7 +28,7 @@ export class Checkout {
   }
 
   async quote(viewer, listingId, quantity) {
-    const offer = await this.#offer(listingId);
+    const offer = found(await this.findOffer(listingId), 'listing');
     return quoteOffer(offer, viewer, quantity ?? offer.quantityAvailable, this.clock.now());
   }
 
@@ -49,19 +49,18 @@ export class Checkout {
     return { status, orderId: status === 'placed' ? id : null, error };
   }
 
-  async #offer(listingId) {
-    return found(await this.findOffer(listingId), 'listing');
-  }
-
   async #begin(buyer, key, request) {
+    const offer = await this.findOffer(request.listingId);
     try {
       requireBuyer(buyer);
-      agreeTerms(await this.#offer(request.listingId), buyer, request, this.clock.now());
-    } catch (error) {
+      agreeTerms(found(offer, 'listing'), buyer, request, this.clock.now());
+    } catch (refusal) {
       // The seats may be gone because this very request bought them the first time it was sent.
-      const earlier = await this.attempts.resume(buyer.id, key, request);
-      if (earlier) return earlier;
-      throw error;
+      const earlier = refusal instanceof ApiError && (await this.attempts.resume(buyer.id, key, request));
+      if (!earlier) throw refusal;
+      return earlier.status === 'open'
+        ? this.attempts.fail(earlier.id, { refusal, unanswered: true })
+        : earlier;
     }
     return this.attempts.open(buyer.id, key, request);
   }

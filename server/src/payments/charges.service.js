@@ -16,8 +16,8 @@ export class Charges {
   }
 
   /** Queues a 'capture', 'release' or 'refund' of the whole total of an order or a checkout. */
-  queue(tx, kind, { id, totalCents, paymentRef }) {
-    this.calls.queue(tx, { checkoutId: id, kind, amountCents: totalCents, paymentRef });
+  queue(tx, kind, { id, totalCents, paymentRef }, notBefore) {
+    this.calls.queue(tx, { checkoutId: id, kind, amountCents: totalCents, paymentRef }, notBefore);
   }
 
   withdrawCapture(tx, { id }) {
