@@ -1,6 +1,7 @@
-import { DAY, MINUTE } from '@beehive-seats/core/time';
+import { DAY, MINUTE, after, denverDate } from '@beehive-seats/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { bankThat } from '../../dev/payments/test-numbers.js';
+import { TEST_BANKS, bankThat } from '../../dev/payments/test-numbers.js';
+import { moneyMoved, strike } from './support/sale.js';
 import { aCompletedSale, aSale, aVerification, anAnsweredReport } from './support/staff-cases.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -117,6 +118,35 @@ test('a payout to a closed account leaves the queue when the seller fixes their 
   expect(await itemsFor(order)).toEqual([]);
 });
 
+test('a payout that bounces after its seller has left is paid once the provider has a new bank', async () => {
+  const { order, seller } = await aCompletedSale(server, { bank: bankThat('bounced') });
+  const { payoutAccountId: accountId } = await seller.ok.get('/api/me');
+  await seller.ok.delete('/api/me');
+  await server.advance(DAY);
+  expect(await itemsFor(order)).toMatchObject([{ kind: 'failed_payout' }]);
+
+  await server.payments.enterBank({ accountId, number: TEST_BANKS[0].number });
+  await server.settle();
+  expect((await staff.ok.get(`/api/staff/orders/${order.id}`)).payout).toMatchObject({ status: 'paid' });
+  expect(await server.database.row('SELECT bank_label FROM users WHERE id = $1', [seller.id])).toEqual({
+    bankLabel: null,
+  });
+});
+
+test('a hold that the provider won’t release waits, though it never became an order', async () => {
+  const [seller, buyer] = [await server.newSeller(), await server.newBuyer()];
+  const request = await server.orderRequest(buyer, await server.list(seller, await server.newGame()));
+  await strike(server, 'authorize lost-answer', 'find timeout', 'release declined');
+  await server.checkOut(buyer, request);
+  await server.advance(10 * MINUTE);
+  const item = (await queue()).items.find(({ user }) => user?.id === buyer.id);
+  expect(item).toMatchObject({ kind: 'failed_release', amountCents: 10_800, note: 'The bank declined it.' });
+
+  await decide({ code: item.id }, 'retry-payment');
+  expect(await itemsFor(item)).toEqual([]);
+  expect((await moneyMoved(server)).at(-1)).toBe('release 10800');
+});
+
 test('a failed refund waits until a retry returns the money', async () => {
   const { order, seller, buyer } = await aSale(server);
   await server.payments.configure({ faults: [{ method: 'refund', fault: 'declined' }] });
@@ -142,7 +172,7 @@ test.each([
 });
 
 test('a game with no time waits from a week before, and a postponed one until it has a date', async () => {
-  const game = await server.newGame({ startsAt: '2027-01-16' });
+  const game = await server.newGame({ startsAt: denverDate(after(server.clock.now(), 8 * DAY)) });
   const edit = (changes) => staff.ok.patch(`/api/staff/games/${game.id}`, changes);
   expect(await itemsFor(game)).toEqual([]);
   await server.advance(2 * DAY);

@@ -9,6 +9,7 @@ const KINDS = {
   verification: 'Season seats',
   failed_payout: 'Failed payout',
   failed_refund: 'Failed refund',
+  failed_release: 'Card still held',
   stuck_payment: 'Stuck payment',
   cancelled_game_order: 'Game canceled',
   debt: 'Seller owes',

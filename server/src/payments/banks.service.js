@@ -31,9 +31,11 @@ export class Banks {
   async refresh(accountId) {
     const { status, label, revision } = await this.provider.ask('account', { accountId });
     await this.database.transaction(async (tx) => {
+      // A seller who deleted their account is still owed a payout that bounces, but their bank goes unnamed.
       const seller = await tx.row(
-        `UPDATE users SET payout_status = $2, bank_label = coalesce($3, bank_label), bank_revision = $4
-         WHERE payout_account_id = $1 AND bank_revision < $4 AND deleted_at IS NULL RETURNING id`,
+        `UPDATE users SET payout_status = $2, bank_revision = $4,
+           bank_label = CASE WHEN deleted_at IS NULL THEN coalesce($3, bank_label) END
+         WHERE payout_account_id = $1 AND bank_revision < $4 RETURNING id`,
         [accountId, status, label, revision],
       );
       if (!seller) return;

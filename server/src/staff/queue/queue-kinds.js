@@ -9,6 +9,17 @@ const lastFailure = (kind, orderId) => `(
   SELECT reason FROM provider_calls WHERE checkout_id = ${orderId} AND kind = '${kind}' AND status = 'failed'
   ORDER BY created_at DESC LIMIT 1)`;
 
+// A hold can belong to a checkout that never became an order.
+const failedReturn = (kind) => ({
+  commands: onOrder('retry-payment'),
+  sql: `SELECT c.id, o.game_id, c.buyer_id, coalesce(o.closed_at, c.tried_at), c.total_cents,
+               ${lastFailure(kind, 'c.id')}, NULL::uuid
+        FROM checkouts c LEFT JOIN orders o USING (id)
+        WHERE c.id IN (SELECT checkout_id FROM provider_calls WHERE kind = '${kind}' AND status = 'failed')
+          AND EXISTS (SELECT FROM provider_calls
+                      WHERE checkout_id = c.id AND kind = '${kind}' AND status IN ('queued', 'pending'))`,
+});
+
 export const QUEUE_COLUMNS = 'id, game_id, user_id, since, amount_cents, note, photo_id';
 
 /**
@@ -35,14 +46,8 @@ export const QUEUE_KINDS = {
                    FROM users WHERE id = o.seller_id AND deleted_at IS NOT NULL)), NULL::uuid
           FROM payouts p JOIN orders o ON o.id = p.order_id WHERE p.status = 'failed'`,
   },
-  failed_refund: {
-    commands: onOrder('retry-payment'),
-    sql: `SELECT id, game_id, buyer_id, closed_at, total_cents, ${lastFailure('refund', 'o.id')}, NULL::uuid
-          FROM orders o
-          WHERE id IN (SELECT checkout_id FROM provider_calls WHERE kind = 'refund' AND status = 'failed')
-            AND NOT EXISTS (
-              SELECT FROM provider_calls WHERE checkout_id = o.id AND kind = 'refund' AND status = 'succeeded')`,
-  },
+  failed_refund: failedReturn('refund'),
+  failed_release: failedReturn('release'),
   stuck_payment: {
     commands: onOrder('retry-payment'),
     sql: `SELECT c.id, o.game_id, CASE call.kind WHEN 'payout' THEN o.seller_id ELSE c.buyer_id END,
