@@ -19,10 +19,6 @@ export const disk = createAsyncStorage('beehive-seats');
 
 beforeEach(() => disk.clear());
 
-// RTK Query drops unused answers on a one-minute timer, which Jest would wait for after the last test.
-const startTimer = global.setTimeout;
-global.setTimeout = (...args) => startTimer(...args).unref();
-
 /** Renders the real app over stand-in services and canned answers, signed in as `user` and opened at `route`. */
 export async function renderApp({ user, route, now = NOW, ...overrides } = {}) {
   const answers = { ...defaultAnswers(user), ...overrides.answers };

@@ -18,7 +18,10 @@ jest.mock(
 
 setUpTests();
 
-// React Native loads its components lazily, so a first render may have to compile them.
-configure({ asyncUtilTimeout: 20_000 });
+// In fake time, and enough for a checkout's next poll.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// A closed app's store would otherwise save itself over the next test's.
+afterEach(() => jest.clearAllTimers());

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press } from '../../test/actions';
+import { expectLogged } from '../../test/failOnConsole';
 import { listOf, renderApp } from '../../test/renderApp';
 
 test.each([
@@ -23,7 +24,6 @@ test('the tab bar marks the open tab', async () => {
 });
 
 test('a screen that fails to draw leaves a way back', async () => {
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   const app = await renderApp({
     route: ['Team', { teamId: 'utah-jazz' }],
     answers: { 'GET /teams/utah-jazz/games': listOf(null) },
@@ -33,5 +33,5 @@ test('a screen that fails to draw leaves a way back', async () => {
   await press('Back');
 
   expect(app.currentRoute().name).toBe('Home');
-  logged.mockRestore();
+  expectLogged(/TypeError/);
 });

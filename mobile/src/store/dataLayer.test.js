@@ -100,15 +100,10 @@ test('a burst of changes to a game is fetched twice: at once, and after it', asy
   const fetches = () => app.requests('GET /games/g1/listings').length;
   const before = fetches();
 
-  jest.useFakeTimers();
-  try {
-    for (let change = 0; change < 20; change++) await app.emit('listings', { gameId: GAME.id });
-    expect(fetches()).toBe(before + 1);
-    await act(() => jest.advanceTimersByTimeAsync(5000));
-    expect(fetches()).toBe(before + 2);
-  } finally {
-    jest.useRealTimers();
-  }
+  for (let change = 0; change < 20; change++) await app.emit('listings', { gameId: GAME.id });
+  expect(fetches()).toBe(before + 1);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(fetches()).toBe(before + 2);
 });
 
 test('a change announced while the game is still loading is fetched once that answer is in', async () => {

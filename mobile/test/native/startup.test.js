@@ -7,7 +7,6 @@ import { createStandInSocket } from '../standInSocket';
 import { keychainItems, loadEntryPoint } from './phone';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-jest.useFakeTimers();
 
 const { Root } = loadEntryPoint();
 
