@@ -77,6 +77,29 @@ test('a fan signs out another device, changes their password and signs out', asy
   await server.guest.ok.post('/api/sessions', { email: fan.email, password: 'a brand new one' });
 });
 
+test('a sign-out with no signal ends the session when the app is next opened', async ({
+  server,
+  openApp,
+}) => {
+  const fan = await server.signUp();
+  const page = await openApp({ user: fan, path: '/account' });
+  const phone = page.context();
+  await expect(shown(page, fan.email)).toBeVisible();
+
+  await phone.setOffline(true);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign in or join')).toBeVisible();
+  await page.close();
+  await phone.setOffline(false);
+  expect((await fan.get('/api/me')).status).toBe(200);
+
+  const reopened = await phone.newPage();
+  await reopened.goto('/account');
+  await expect(button(reopened, 'Sign in or join')).toBeVisible();
+  await expect.poll(async () => (await fan.get('/api/me')).status).toBe(401);
+});
+
 test('an account can be deleted once its order has finished, and not before', async ({ server, openApp }) => {
   const listing = await server.list(await server.newSeller(), await server.newGame());
   const buyer = await server.newBuyer();

@@ -7,6 +7,7 @@ function HostedPage({ title, ...props }) {
 
 export function createStandInServices(savedToken) {
   let token = savedToken;
+  let signedOut = [];
   return {
     HostedPage,
     shapeTap,
@@ -14,6 +15,8 @@ export function createStandInServices(savedToken) {
       load: jest.fn(async () => token),
       save: jest.fn(async (newToken) => void (token = newToken)),
       clear: jest.fn(async () => void (token = null)),
+      loadSignedOut: async () => signedOut,
+      saveSignedOut: async (tokens) => void (signedOut = tokens),
     },
     photoPicker: { pick: jest.fn(async () => ({ uri: 'file:///photo.jpg', file: new Blob(['photo']) })) },
     clipboard: { copy: jest.fn() },

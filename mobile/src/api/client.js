@@ -13,13 +13,14 @@ export function createClient({ apiUrl, onAnswer, onNoAnswer, onTokenRefused }) {
   let token = null;
 
   return {
+    getToken: () => token,
+
     setToken(newToken) {
       token = newToken;
     },
 
     /** Takes an axios request and resolves to `{data}` or `{error}`. */
-    async send(request) {
-      const sentToken = token;
+    async send(request, sentToken = token) {
       const headers = { ...request.headers, ...(sentToken && { Authorization: `Bearer ${sentToken}` }) };
       try {
         const response = await http.request({ ...request, headers });

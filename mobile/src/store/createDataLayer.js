@@ -4,6 +4,7 @@ import { api } from '../api/api';
 import { createClient } from '../api/client';
 import { createLiveUpdates } from '../api/liveUpdates';
 import { recheckReachability } from '../api/reachability';
+import { createPendingSignOuts } from '../features/auth/pendingSignOuts';
 import { expireSession, repriceOnCreditChange, restoreSession } from '../features/auth/session';
 import { serverTimeRead } from './clockSlice';
 import { selectIsOffline } from './connectionSlice';
@@ -19,6 +20,7 @@ export function createDataLayer({ apiUrl, tokenStore }) {
     onAnswer(serverTime) {
       store.dispatch(serverTimeRead(serverTime));
       live.resume();
+      signOuts.send();
       if (isOffline()) recheckReachability();
     },
     onNoAnswer() {
@@ -26,12 +28,14 @@ export function createDataLayer({ apiUrl, tokenStore }) {
     },
     onTokenRefused: () => store.dispatch(expireSession()),
   });
+  const signOuts = createPendingSignOuts({ client, tokenStore });
+  live.on('connect', signOuts.send);
 
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { client, live, tokenStore, flush: () => persistor.flush() } },
+        thunk: { extraArgument: { client, live, tokenStore, signOuts, flush: () => persistor.flush() } },
         // Both checks walk every cached listing on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -32,6 +32,17 @@ describe('the token store', () => {
     expect(await tokenStore.load()).toBeNull();
   });
 
+  test('holds signed-out tokens apart from the session', async () => {
+    expect(await tokenStore.loadSignedOut()).toEqual([]);
+
+    await tokenStore.saveSignedOut(['first', 'second']);
+    expect(await tokenStore.load()).toBeNull();
+
+    await tokenStore.save('third');
+    await tokenStore.clear();
+    expect(await tokenStore.loadSignedOut()).toEqual(['first', 'second']);
+  });
+
   test('keeps the token on this phone, readable without a biometric prompt', async () => {
     await tokenStore.save('secret');
 

@@ -45,8 +45,9 @@ export const restoreSession = () => async (dispatch, getState, extra) => {
 /** Doesn't wait for the server, so that a phone can be signed out with no signal. */
 export const signOut =
   () =>
-  (dispatch, getState, { client }) => {
-    client.send({ method: 'DELETE', url: '/sessions/current' });
+  (dispatch, getState, { client, signOuts }) => {
+    const token = client.getToken();
+    if (token) signOuts.add(token);
     return dispatch(endSession());
   };
 
