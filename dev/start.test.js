@@ -40,9 +40,10 @@ test(
   async () => {
     const databaseUrl = siblingDatabaseUrl(`beehive_test_${randomUUID().replaceAll('-', '')}`);
     onTestFinished(() => dropDatabase(databaseUrl));
+    // Read first: were midnight to pass during the start, it would lie beyond the demo order's game.
+    const tomorrow = denverInstant(denverDate(after(Date.now(), DAY)), '09:00');
     const first = await startDev(databaseUrl);
     expect(await (await fetch(first.preview)).text()).toContain('<title>Beehive Seats');
-    const tomorrow = denverInstant(denverDate(after(Date.now(), DAY)), '09:00');
     await first.staff.post('/dev/clock', { now: tomorrow });
     await first.kill();
 

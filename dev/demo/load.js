@@ -1,5 +1,5 @@
-import { isGameDay } from '@beehive-seats/core/games';
-import { denverDate, denverInstant, inDenver } from '@beehive-seats/core/time';
+import { isGameDay, isOnSale } from '@beehive-seats/core/games';
+import { HOUR, after, denverDate, denverInstant, inDenver } from '@beehive-seats/core/time';
 import { Database } from '../../server/src/platform/database.service.js';
 import { apiClient } from '../server/api-client.js';
 import { castFor } from '../server/cast.js';
@@ -17,7 +17,9 @@ const CROWD = ['Aspen', 'Bonneville', 'Canyon', 'Uinta'].map((name) => ({
   displayName: `Demo ${name}`,
 }));
 
-async function loadOnce(cast) {
+const staysOnSale = (game, now) => isOnSale(game, now) && isOnSale(game, after(now, HOUR));
+
+async function loadOnce(cast, now) {
   const [buyer, seller, staff] = DEMO_LOGINS.map(({ label, email }) => ({
     email,
     password,
@@ -33,7 +35,8 @@ async function loadOnce(cast) {
 
   const { items: teams } = await cast.guest.ok.get('/api/teams');
   for (const team of teams) {
-    const { items: games } = await cast.guest.ok.get(`/api/teams/${team.id}/games`);
+    const { items } = await cast.guest.ok.get(`/api/teams/${team.id}/games`);
+    const games = items.filter((game) => staysOnSale(game, now));
     await Promise.all(
       games.map((game, index) => fillGame(people.crowd, game, LISTINGS_IN_NEXT_GAMES[index])),
     );
@@ -74,7 +77,7 @@ async function addGameToday({ cast, url, now }) {
 export async function loadDemo(server) {
   const cast = castFor(server);
   const database = server.app.get(Database);
-  if (!(await database.row('SELECT FROM users LIMIT 1'))) await loadOnce(cast);
+  if (!(await database.row('SELECT FROM users LIMIT 1'))) await loadOnce(cast, server.clock.now());
   const hasDemo = await database.row('SELECT FROM users WHERE email = $1', [ORGANIZER.email]);
   if (hasDemo) await addGameToday({ cast, url: server.url, now: server.clock.now() });
 }
