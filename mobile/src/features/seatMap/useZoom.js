@@ -1,12 +1,20 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { WHOLE_CHART, panBy, zoomAbout } from './viewport';
 
 const ZOOM_STEP = 2;
 
-/** Pinch, pan and reset. The view lives in shared values, so none of them renders a component. */
-export function useZoom() {
+/**
+ * Pinch, pan and reset. The view lives in shared values, so none of them renders a component. `zoomIn` heads for
+ * `target`, a point of the whole chart in fractions of the frame. Without one the middle stays put.
+ */
+export function useZoom(target) {
+  const latestTarget = useRef(target);
+  useEffect(() => {
+    latestTarget.current = target;
+  });
+
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue(WHOLE_CHART);
   const pinchStart = useSharedValue(null);
@@ -43,21 +51,21 @@ export function useZoom() {
     },
   });
 
-  /** `spot` is a point of the whole chart, in fractions of the frame. Without one the middle stays put. */
-  function zoomIn(spot) {
+  const zoomIn = useCallback(() => {
+    const spot = latestTarget.current;
     const { width, height } = frame.get();
     const { x, y, scale } = view.get();
     const middle = { x: width / 2, y: height / 2 };
     const focus = spot ? { x: x + spot.x * width * scale, y: y + spot.y * height * scale } : middle;
     view.set(withTiming(zoomAbout(view.get(), frame.get(), ZOOM_STEP, focus, middle)));
-  }
+  }, [frame, view]);
 
   return {
     view,
     gesture: useSimultaneousGestures(pinch, pan),
     onLayout: ({ nativeEvent: { layout } }) => frame.set({ width: layout.width, height: layout.height }),
     zoomIn,
-    reset: () => view.set(withTiming({ ...WHOLE_CHART })),
+    reset: useCallback(() => view.set(withTiming({ ...WHOLE_CHART })), [view]),
     justPanned: useCallback(() => zoomed.get() && dragged.get(), [zoomed, dragged]),
   };
 }

@@ -1,10 +1,15 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { WatchButton } from '../../watches/components/WatchButton';
 import { QuantityFilter } from './QuantityFilter';
 
-export const GameFilters = memo(function GameFilters({
+/** After a section tap the rows are drawn first, and these chips a frame later. */
+export function GameFilters({ section, ...props }) {
+  return <FilterChips section={useDeferredValue(section)} {...props} />;
+}
+
+const FilterChips = memo(function FilterChips({
   gameId,
   section,
   quantity,

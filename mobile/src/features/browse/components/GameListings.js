@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
@@ -30,8 +30,6 @@ export function GameListings({ game, firstSectionId, now }) {
   const gameId = game.id;
   const section = venue.sections.find(({ id }) => id === chosenId);
   const sectionId = section?.id;
-  // After a tap the rows are drawn first, and the chips a frame later.
-  const chipSection = useDeferredValue(section);
   const listings = useGameListings({ gameId, sectionId, quantity });
   const { rows, onScroll, onHeaderLayout } = useSteadyRows(listings);
   const refresh = usePullToRefresh(listings.refetch);
@@ -67,7 +65,7 @@ export function GameListings({ game, firstSectionId, now }) {
       <SeatMap venue={venue} selectedId={sectionId} prices={listings.prices} onSelect={toggleSection} />
       <GameFilters
         gameId={gameId}
-        section={chipSection}
+        section={section}
         quantity={quantity}
         onClearSection={clearSection}
         onChangeQuantity={setQuantity}

@@ -1,7 +1,6 @@
 import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -9,8 +8,8 @@ import { makeStyles } from '../../../theme';
 import { useZoom } from '../useZoom';
 import { frameAspectRatio, spotOf } from '../viewport';
 import { Chart } from './Chart';
+import { MapButtons } from './MapButtons';
 import { SectionSheet } from './SectionSheet';
-import { ZoomButtons } from './ZoomButtons';
 import { ZoomFrame } from './ZoomFrame';
 
 const Caption = (props) => <Text variant="small" tone="secondary" {...props} />;
@@ -21,11 +20,19 @@ const Caption = (props) => <Text variant="small" tone="secondary" {...props} />;
  */
 export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSelect, action }) {
   const styles = useStyles();
-  const { justPanned, ...zoom } = useZoom();
   const [listOpen, setListOpen] = useState(false);
   const selected = venue.sections.find(({ id }) => id === selectedId);
   const showsPrices = venue.sections.some(({ id }) => prices?.[id]);
-  const zoomButtons = <ZoomButtons zoom={zoom} spot={selected && spotOf(venue, selected)} />;
+  const { justPanned, ...zoom } = useZoom(selected && spotOf(venue, selected));
+  const openList = useCallback(() => setListOpen(true), []);
+  const buttons = (
+    <MapButtons
+      view={zoom.view}
+      onZoomIn={zoom.zoomIn}
+      onReset={zoom.reset}
+      onOpenList={onSelect && openList}
+    />
+  );
 
   // A drag with a mouse ends in a press on whichever section it began on.
   const selectUnlessPanned = useCallback(
@@ -61,7 +68,7 @@ export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSele
         {/* A picker needs the whole width for fingers. A highlight gives some up to be shorter. */}
         {!onSelect && (
           <Stack gap="xs" style={styles.aside}>
-            {zoomButtons}
+            {buttons}
           </Stack>
         )}
       </Row>
@@ -70,12 +77,7 @@ export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSele
           {showsPrices && <Caption>Price each, with fee</Caption>}
           {venue.approximate && <Caption>Approximate layout</Caption>}
         </View>
-        {onSelect && (
-          <>
-            <IconButton icon="format-list-bulleted" label="Section list" onPress={() => setListOpen(true)} />
-            {zoomButtons}
-          </>
-        )}
+        {onSelect && buttons}
         {action}
       </Row>
       {listOpen && (
