@@ -71,6 +71,7 @@ test('a session that has ended meanwhile is forgotten, and the next one is left 
   const app = await openAccount({ [END_SESSION]: NO_ANSWER });
   await signOut();
   await signIn(app, 'second-token');
+  await expectWaiting(app, [SAVED_TOKEN]);
 
   app.answers[END_SESSION] = refusal(401, 'sign_in_required', 'Sign in to continue.');
   await app.emit('connect');
