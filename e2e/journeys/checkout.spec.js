@@ -29,6 +29,16 @@ test('the card page names what is wrong beside each field', async ({ server, ope
   await expect(shown(page, 'Visa ending 4242')).toBeVisible();
 });
 
+test('the card page spaces digits as they are typed on a number pad', async ({ server, openApp }) => {
+  const page = await openApp({ path: `${server.url}/dev/pages/card` });
+
+  await page.getByLabel('Card number').pressSequentially('4242424242424242');
+  await page.getByLabel('Expires').pressSequentially('1240');
+
+  await expect(page.getByLabel('Card number')).toHaveValue('4242 4242 4242 4242');
+  await expect(page.getByLabel('Expires')).toHaveValue('12 / 40');
+});
+
 test('a declined card shows its reason, and another card goes through', async ({ server, openApp }) => {
   const { buyer, checkoutPath } = await seatsOnSale(server);
   const page = await openApp({ user: buyer, path: checkoutPath });

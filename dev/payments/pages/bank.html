@@ -37,9 +37,9 @@
             required
             inputmode="numeric"
             autocomplete="off"
-            placeholder="Your checking account"
+            placeholder="4 to 17 digits"
             pattern="\D*(\d\D*){4,17}"
-            data-error="Enter your account number, 4 to 17 digits."
+            data-error="Enter your checking account’s number."
             aria-describedby="number-error"
           />
           <p id="number-error" class="error" role="alert"></p>

@@ -22,7 +22,7 @@
             required
             inputmode="numeric"
             autocomplete="off"
-            placeholder="1234 1234 1234 1234"
+            placeholder="16 digits"
             pattern="\D*(\d\D*){16}"
             data-error="Enter the 16 digits on your card."
             aria-describedby="number-error"

@@ -50,6 +50,7 @@ body {
 }
 
 main {
+  overflow-wrap: break-word;
   max-width: 480px;
   margin: auto;
   padding: 16px 16px 24px;
@@ -93,14 +94,25 @@ label {
 }
 
 form {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px 12px;
   margin: 20px 0 28px;
 }
 
-form > :not(.half) {
-  grid-column: span 2;
+form > * {
+  width: 100%;
+}
+
+/* Two short fields share a line only while both labels fit on it. */
+.half {
+  flex-grow: 1;
+  width: 40%;
+  min-width: min-content;
+}
+
+.half label {
+  white-space: nowrap;
 }
 
 .field {
@@ -119,7 +131,7 @@ button {
 }
 
 input {
-  padding: 0 14px;
+  padding: 10px 14px;
   border: 1px solid var(--border);
   border-radius: 14px;
   background: var(--inset);
@@ -160,6 +172,7 @@ button:active {
 }
 
 .submit {
+  padding: 10px 16px;
   border-radius: 16px;
   outline-offset: 2px;
   background: #fc0;

@@ -17,10 +17,17 @@ function showError(input, message) {
   document.getElementById(`${input.id}-error`).textContent = message;
 }
 
+/** Focus alone brings only the box into view, and not the label and the error around it. */
+function goTo(input) {
+  input.focus();
+  input.closest('.field').scrollIntoView({ block: 'nearest' });
+}
+
 function checkFields() {
   for (const input of inputs) showError(input, input.validity.valid ? '' : input.dataset.error);
-  form.querySelector('input:invalid')?.focus();
-  return form.checkValidity();
+  const firstInvalid = form.querySelector('input:invalid');
+  if (firstInvalid) goTo(firstInvalid);
+  return !firstInvalid;
 }
 
 async function send() {
@@ -34,7 +41,10 @@ async function send() {
     }),
   });
   const answer = await response.json();
-  if (!response.ok) return showError(number, answer.fields?.number ?? answer.message);
+  if (!response.ok) {
+    showError(number, answer.fields?.number ?? answer.message);
+    return goTo(number);
+  }
 
   const message = JSON.stringify({ type: kind, ...answer });
   // Android's bridge refuses a second argument, and a browser needs one to reach another origin.
@@ -54,6 +64,14 @@ function sampleButton({ number, label }) {
   return button;
 }
 
+// A number pad has no space or slash. Only typing at the end is tidied, so the cursor never jumps.
+function tidyWhileTyping({ target: input, inputType }) {
+  if (kind !== 'card' || inputType !== 'insertText' || input.selectionEnd < input.value.length) return;
+  if (input.id === 'number') input.value = input.value.replace(/(\d{4})(?=\d)/g, '$1 ');
+  if (input.id === 'expiry') input.value = input.value.replace(/^(0[1-9]|1[0-2])(?=\d)/, '$1 / ');
+}
+
+form.addEventListener('input', tidyWhileTyping);
 form.addEventListener('input', ({ target }) => showError(target, ''));
 form.addEventListener('submit', async (event) => {
   event.preventDefault();
