@@ -140,3 +140,15 @@ test('a team with no dates yet leads a seller back to the others', async ({ open
   await expect(shown(page, 'vs Chicago Bulls')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('on a short phone, picking a row brings the quantity into view', async ({ server, openApp }) => {
+  const game = await server.newGame();
+  const page = await openApp({ path: `/sell/${game.id}`, viewport: { width: 375, height: 667 } });
+  const quantity = page.getByRole('radio', { name: '2 tickets' });
+  await tapSection(page, '7');
+  await expect(quantity).not.toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Row 12' }).tap();
+
+  await expect(quantity).toBeInViewport({ ratio: 1 });
+});

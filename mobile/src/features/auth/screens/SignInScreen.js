@@ -9,10 +9,10 @@ import { useCloseScreen } from '../../../utils/useCloseScreen';
 import { useSubmitForm } from '../../../utils/useSubmitForm';
 import { useCreateAccountMutation, useSignInMutation } from '../authApi';
 import { EmailField } from '../components/EmailField';
-import { Intro } from '../components/Intro';
 import { LegalLinks } from '../components/LegalLinks';
 import { NameField } from '../components/NameField';
 import { PasswordField } from '../components/PasswordField';
+import { SignInIntro } from '../components/SignInIntro';
 import { nextField } from '../nextField';
 import { startSession } from '../session';
 
@@ -47,9 +47,7 @@ export function SignInScreen({ navigation, route }) {
   const title = isNew ? 'Create account' : 'Sign in';
   return (
     <FormScreen variant="modal" title={title} form={form} submitTitle={title}>
-      <Intro title={isNew ? 'Join Beehive Seats' : 'Welcome, fan'}>
-        Buyers pay the price they see. Sellers keep 100% of what they ask.
-      </Intro>
+      <SignInIntro isNew={isNew} />
       {route.params?.expired && <Notice>You were signed out on this phone. Sign in to carry on.</Notice>}
       <Segmented
         tabs

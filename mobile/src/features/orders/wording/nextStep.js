@@ -16,6 +16,7 @@ const FOR_BUYER = {
     title: `Expect your tickets by ${when(transferByAt)}`,
     message: `${sellerName} will transfer them to ${buyerTicketEmail}. If they aren’t sent in time, you’re refunded in full, automatically.`,
     deadline: transferByAt,
+    footnote: 'Nothing to do until they’re in your ticket account.',
   }),
   transfer_sent: ({ buyerTicketEmail, reportByAt, when }) => ({
     title: 'Accept your tickets',

@@ -32,7 +32,7 @@ const TOOLS = [
   { action: 'delete', label: 'Delete', icon: 'trash-can-outline' },
 ];
 
-export function ListingActions({ listing: { id, actions }, onEditPrice }) {
+export function ListingActions({ listing: { id, status, actions }, onEditPrice }) {
   const navigation = useNavigation();
   const offline = useIsOffline();
   const ask = useConfirm();
@@ -58,14 +58,25 @@ export function ListingActions({ listing: { id, actions }, onEditPrice }) {
 
   if (actions.length === 0) {
     return (
-      <Button
-        variant="secondary"
-        title="List for more games"
-        icon="calendar-plus"
-        compact
-        disabled={offline}
-        onPress={handlers['more-games']}
-      />
+      <>
+        {status === 'sold' && (
+          <Button
+            variant="secondary"
+            title="See my orders"
+            icon="ticket-outline"
+            compact
+            onPress={() => navigation.setParams({ tab: 'orders' })}
+          />
+        )}
+        <Button
+          variant="secondary"
+          title="List for more games"
+          icon="calendar-plus"
+          compact
+          disabled={offline}
+          onPress={handlers['more-games']}
+        />
+      </>
     );
   }
 

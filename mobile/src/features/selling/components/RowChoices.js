@@ -4,8 +4,14 @@ import { ScrollView } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
 
-export function RowChoices({ control, section }) {
+export function RowChoices({ control, section, onChosen }) {
   const { field } = useController({ control, name: 'row' });
+
+  function choose(row) {
+    field.onChange(row);
+    onChosen();
+  }
+
   return (
     <ScrollView
       horizontal
@@ -20,7 +26,7 @@ export function RowChoices({ control, section }) {
             role="radio"
             label={`Row ${row}`}
             selected={row === normalizeLabel(field.value)}
-            onPress={() => field.onChange(row)}
+            onPress={() => choose(row)}
           />
         ))}
       </Row>

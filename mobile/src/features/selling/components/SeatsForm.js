@@ -3,7 +3,7 @@ import { seat } from '@beehive-seats/core/schemas/listings';
 import { MAX_QUANTITY } from '@beehive-seats/core/seats';
 import { formatSeatNumbers } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -36,6 +36,7 @@ function describeSeats(values, generalAdmission) {
 export function SeatsForm({ game }) {
   const navigation = useNavigation();
   const roomForWords = useRoomForWords();
+  const scrollRef = useRef(null);
   const venue = useVenue(game);
   const { control, watch, setValue, submit } = useDraftForm(game.teamId, {
     schema: seatsForm(venue),
@@ -50,11 +51,14 @@ export function SeatsForm({ game }) {
     ({ label }) => setValue('sectionLabel', label, { shouldValidate: true }),
     [setValue],
   );
+  // On a short phone the quantity is below the fold, where its default would pass unseen.
+  const showRestOfForm = () => scrollRef.current.scrollToEnd();
 
   return (
     <Screen
       title="Sell tickets"
       subtitle={`${gameTitle(game)} · ${formatGameStart(game, useNow())}`}
+      scrollRef={scrollRef}
       footer={<Button title="Next: set your price" onPress={submit} />}
     >
       <Steps current="Seats" />
@@ -65,7 +69,9 @@ export function SeatsForm({ game }) {
       )}
       <Text tone="secondary">Tap your section, or type it below.</Text>
       <SeatMap venue={venue} selectedId={section?.id} onSelect={pickSection} />
-      {section?.rows.length > 0 && <RowChoices control={control} section={section} />}
+      {section?.rows.length > 0 && (
+        <RowChoices control={control} section={section} onChosen={showRestOfForm} />
+      )}
       <Row align="flex-start" wrap>
         <FormField
           control={control}
