@@ -1,6 +1,7 @@
 import { expect, expectAccessible, test } from '../support/fixtures.js';
-import { button, shown } from '../support/locators.js';
+import { button, heading, shown } from '../support/locators.js';
 import { pickSeats } from '../support/selling.js';
+import { seatsOnSale } from '../support/trading.js';
 
 /** Cuts the app off from the server. The page itself still loads, as an installed app does. */
 async function loseSignal(page) {
@@ -62,6 +63,35 @@ test('what was seen opens after a restart with no network, and trading waits for
   await expect(banner(page)).toBeHidden();
   await expect(button(page, 'Buy 2 tickets')).toBeEnabled();
   await expect(shown(page, '$98.00').first()).toBeVisible();
+});
+
+test('an order that was only seen in a list opens offline', async ({ server, openApp }) => {
+  const { buyer, listing } = await seatsOnSale(server);
+  await server.buy(buyer, listing);
+  const page = await openApp({ user: buyer });
+  const card = page.getByRole('button', { name: /Awaiting transfer/ });
+  await expect(card).toBeVisible();
+
+  await page.context().setOffline(true);
+  await card.click();
+
+  await expect(heading(page, 'Expect your tickets by')).toBeVisible();
+  await expect(button(page, 'Tickets received')).toBeDisabled();
+});
+
+test('a screen that was never seen says that it needs a connection, and loads once there is one', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  const jazz = page.getByRole('button', { name: /^Utah Jazz/ });
+  await expect(jazz).toBeVisible();
+
+  await page.context().setOffline(true);
+  await jazz.click();
+  await expect(heading(page, 'This needs a connection')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: /vs Chicago Bulls/ })).toBeVisible();
 });
 
 test('losing the connection while selling holds back Publish until it returns', async ({ openApp }) => {

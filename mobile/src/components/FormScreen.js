@@ -14,7 +14,7 @@ export function FormScreen({ form, submitTitle, children, ...screenProps }) {
     </>
   );
   return (
-    <Screen {...screenProps} footer={footer}>
+    <Screen {...screenProps} needsConnection footer={footer}>
       <Stack gap="lg">{children}</Stack>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function HistoryList({ useQuery, renderItem, header, nothingUpcoming, not
     />
   );
   const pastStatus = (
-    <QueryState query={past} skeleton={<SkeletonRows count={2} />}>
+    <QueryState query={past} inline skeleton={<SkeletonRows count={2} />}>
       {({ items }) =>
         items.length === 0 && (
           <Text tone="secondary" align="center">

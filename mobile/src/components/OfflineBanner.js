@@ -1,31 +1,21 @@
 import { useIsOffline } from '../store/useIsOffline';
-import { makeStyles, withAlpha } from '../theme';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { Text } from './Text';
+import { makeStyles } from '../theme';
+import { WarningStrip } from './WarningStrip';
 
-export function OfflineBanner() {
+export function OfflineBanner({ needsConnection }) {
   const styles = useStyles();
   if (!useIsOffline()) return null;
   return (
-    <Row accessible role="status" aria-live="polite" justify="center" wrap style={styles.banner}>
-      <Icon name="wifi-off" size={16} tone="warning" />
-      <Text variant="caption" weight="bold" tone="warning">
-        Offline
-      </Text>
-      <Text variant="caption" tone="warning">
-        Showing what you last saw
-      </Text>
-    </Row>
+    <WarningStrip
+      role="status"
+      icon="wifi-off"
+      title="Offline"
+      note={needsConnection ? 'Reconnect to continue' : 'Showing what you last saw'}
+      style={styles.banner}
+    />
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  banner: {
-    marginHorizontal: spacing.gutter,
-    marginVertical: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radius.inset,
-    backgroundColor: withAlpha(colors.warning, 0.12),
-  },
+const useStyles = makeStyles(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 }));

@@ -6,13 +6,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { PinnedText } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
 
 // Keeps the hint or error under a focused field in view too.
 const FIELD_CLEARANCE = 56;
 
 /** The frame of every screen. `header` replaces the standard header; other props go to `ScreenHeader`. */
-export function Screen({ header, scroll = true, scrollRef, onRefresh, footer, children, ...headerProps }) {
+export function Screen({
+  header,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  needsConnection,
+  footer,
+  children,
+  ...headerProps
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -32,7 +42,7 @@ export function Screen({ header, scroll = true, scrollRef, onRefresh, footer, ch
       ]}
     >
       {header ?? <ScreenHeader {...headerProps} />}
-      <OfflineBanner />
+      <OfflineBanner needsConnection={needsConnection} />
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -54,7 +64,7 @@ export function Screen({ header, scroll = true, scrollRef, onRefresh, footer, ch
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={styles.footer}
         >
-          {footer}
+          <PinnedText>{footer}</PinnedText>
         </KeyboardStickyView>
       )}
     </View>

@@ -4,7 +4,7 @@ import { makeStyles, useIsNarrow } from '../theme';
 import { BackButton } from './BackButton';
 import { FeedbackButton } from './FeedbackButton';
 import { Row } from './Row';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leading, actions }) {
   const styles = useStyles();
@@ -17,22 +17,18 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
     <Row style={[styles.header, !large && styles.ruled, { marginTop: insets.top }]}>
       {large ? leading : <BackButton closes={variant === 'modal'} onPress={onBack} />}
       <View style={styles.titles}>
-        {title ? (
-          <Text
-            role="heading"
-            variant={large ? largeVariant : 'heading'}
-            align={align}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="small" tone="secondary" align={align} numberOfLines={3} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <PinnedText>
+          {title ? (
+            <Text role="heading" variant={large ? largeVariant : 'heading'} align={align} numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="small" tone="secondary" align={align} numberOfLines={4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </PinnedText>
       </View>
       {actions}
       <FeedbackButton />

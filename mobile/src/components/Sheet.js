@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Scrim } from './Scrim';
 import { SlideIn } from './SlideIn';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 export function Sheet({ visible, title, onClose, footer, children }) {
   const styles = useStyles();
@@ -32,7 +32,11 @@ export function Sheet({ visible, title, onClose, footer, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.section}>{footer}</View>}
+          {footer && (
+            <View style={[styles.section, styles.footer]}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
+          )}
         </SlideIn>
       </KeyboardAvoidingView>
     </Modal>
@@ -51,4 +55,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   header: { padding: spacing.gutter },
   title: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  footer: { paddingTop: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { SlideIn } from './SlideIn';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 export function Toast({ message, tone = 'good' }) {
   const styles = useStyles();
@@ -17,9 +17,11 @@ export function Toast({ message, tone = 'good' }) {
       style={[styles.toast, { top: insets.top }]}
     >
       <Icon name={tone === 'good' ? 'check-circle' : 'alert-circle'} size={22} tone={tone} />
-      <Text weight="medium" style={styles.message}>
-        {message}
-      </Text>
+      <PinnedText>
+        <Text weight="medium" style={styles.message}>
+          {message}
+        </Text>
+      </PinnedText>
     </SlideIn>
   );
   // On iOS, modal screens cover the root view.

@@ -1,11 +1,14 @@
 import { api } from '../../api/api';
 import { pagedList } from '../../api/pagedList';
 
+/** A list's row holds the whole order, so Order can open at once, and offline too. */
+export const primeOrder = (order) =>
+  api.util.upsertQueryEntries([{ endpointName: 'getOrder', arg: order.id, value: order }]);
+
 /** Showing the answer at once saves a wait, and leaves no moment in which the same button can be tapped again. */
 export const showAnsweredOrder = (request, { dispatch, queryFulfilled }) =>
   queryFulfilled.then(
-    ({ data: order }) =>
-      dispatch(api.util.upsertQueryEntries([{ endpointName: 'getOrder', arg: order.id, value: order }])),
+    ({ data: order }) => dispatch(primeOrder(order)),
     () => {},
   );
 

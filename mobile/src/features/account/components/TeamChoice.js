@@ -11,7 +11,7 @@ export function TeamChoice({ control }) {
   const { field, fieldState } = useController({ control, name: 'teamId' });
   return (
     <FieldFrame label="Team" error={fieldState.error?.message}>
-      <QueryState query={teams} skeleton={<Skeleton height={88} />}>
+      <QueryState query={teams} inline skeleton={<Skeleton height={88} />}>
         {({ items }) => (
           <ChipRow role="radiogroup" aria-label="Team">
             {items.map(({ id, name }) => (

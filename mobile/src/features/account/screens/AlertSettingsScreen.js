@@ -19,7 +19,7 @@ const TOGGLES = [
 
 function AlertSettings({ me }) {
   return (
-    <Screen title="Alert settings">
+    <Screen title="Alert settings" needsConnection>
       <PushDeniedBanner />
       <Menu title="Push alerts">
         {TOGGLES.map((toggle) => (

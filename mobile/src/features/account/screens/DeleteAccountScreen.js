@@ -61,7 +61,7 @@ function DeleteAccount({ navigation, me }) {
   );
 
   return (
-    <Screen title="Delete account" footer={footer}>
+    <Screen title="Delete account" needsConnection footer={footer}>
       <Intro icon="trash-can-outline" tone="danger" title="This can’t be undone">
         Open orders, refunds and payouts have to finish first, so nobody loses money.
       </Intro>

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { usePagedList } from '../../../api/pagedList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
+import { ScrollArea } from '../../../components/ScrollArea';
 import { RefreshableList } from '../../../components/RefreshableList';
 import { useGetAlertsInfiniteQuery, useMarkAlertsReadMutation } from '../alertsApi';
 import { AlertRow } from './AlertRow';
@@ -31,12 +32,14 @@ export function Inbox() {
     <QueryState query={alerts} padded>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState
-            icon="bell-outline"
-            title="No alerts yet"
-            message="Sales, transfers and price drops on seats you watch will show up here."
-            action={{ title: 'Find a game', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
-          />
+          <ScrollArea>
+            <EmptyState
+              icon="bell-outline"
+              title="No alerts yet"
+              message="Sales, transfers and price drops on seats you watch will show up here."
+              action={{ title: 'Find a game', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
+            />
+          </ScrollArea>
         ) : (
           <RefreshableList
             onRefresh={alerts.refetch}

@@ -19,7 +19,7 @@ export function TeamGrid({ teams }) {
     </View>
   );
   return (
-    <QueryState query={teams} skeleton={skeleton}>
+    <QueryState query={teams} inline skeleton={skeleton}>
       {({ items }) => (
         <View style={styles.grid}>
           {items.map((team) => (

@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { ScrollArea } from '../../../components/ScrollArea';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useGetTeamGamesQuery, useGetTeamsQuery } from '../catalogApi';
 import { Schedule } from '../components/Schedule';
@@ -25,7 +25,7 @@ export function TeamScreen({ navigation, route }) {
           items.length > 0 ? (
             <Schedule games={items} onRefresh={games.refetch} />
           ) : (
-            <ScrollView contentContainerStyle={styles.empty}>
+            <ScrollArea>
               <EmptyState
                 icon="calendar-clock"
                 title="Not announced yet"
@@ -35,14 +35,10 @@ export function TeamScreen({ navigation, route }) {
                   onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
                 }}
               />
-            </ScrollView>
+            </ScrollArea>
           )
         }
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-});

@@ -66,8 +66,7 @@ export function AttemptStatus({ attempt, onUnplaced }) {
   );
 
   return (
-    <Screen title="Checkout" footer={footer}>
-      <TicketsCard tickets={attempt.tickets} />
+    <Screen title="Checkout" needsConnection footer={footer}>
       <EmptyState icon={icon} title={title} message={message}>
         {status === 'missing' && (
           <Button
@@ -78,6 +77,7 @@ export function AttemptStatus({ attempt, onUnplaced }) {
           />
         )}
       </EmptyState>
+      <TicketsCard tickets={attempt.tickets} />
     </Screen>
   );
 }

@@ -79,7 +79,7 @@ export function CheckoutForm({ listing: { id: listingId, game, sectionLabel, row
   );
 
   return (
-    <Screen title="Checkout" footer={footer}>
+    <Screen title="Checkout" needsConnection footer={footer}>
       <TicketsCard tickets={tickets} />
       <Notice {...notice}>{message}</Notice>
       <EmailField

@@ -1,6 +1,7 @@
 import { formatMoney } from '@beehive-seats/core/money';
 import { countOf, formatPlace } from '@beehive-seats/core/wording';
 import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { Chevron } from '../../../components/Chevron';
 import { Divider } from '../../../components/Divider';
@@ -9,6 +10,7 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { primeOrder } from '../ordersApi';
 import { statusPill } from '../wording/statusPill';
 
 function Deal({ order: { role, cancelReason, quantity, totalCents, sellerAmountCents } }) {
@@ -24,10 +26,16 @@ function Deal({ order: { role, cancelReason, quantity, totalCents, sellerAmountC
 
 export function OrderCard({ order }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const pill = statusPill(order);
 
+  function open() {
+    dispatch(primeOrder(order));
+    navigation.navigate('Order', { orderId: order.id });
+  }
+
   return (
-    <Card stripe={pill.tone} onPress={() => navigation.navigate('Order', { orderId: order.id })}>
+    <Card stripe={pill.tone} onPress={open}>
       <Stack>
         <GameSummary game={order.game} trailing={<Chevron />}>
           <Text variant="caption" tone="secondary">

@@ -27,7 +27,7 @@ function GameChoice({ game }) {
 
 export function GameChoices({ team, onChangeTeam }) {
   return (
-    <QueryState query={useGetTeamGamesQuery(team.id)}>
+    <QueryState query={useGetTeamGamesQuery(team.id)} inline>
       {({ items }) =>
         items.length > 0 ? (
           items.map((game) => <GameChoice key={game.id} game={game} />)

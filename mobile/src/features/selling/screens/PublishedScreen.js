@@ -34,7 +34,7 @@ export function PublishedScreen({ navigation, route }) {
         title="Your seats are live"
         message="Hold on to the tickets. We’ll text you when they sell, with where to send them."
       />
-      <QueryState query={useGetListingQuery(listingId)} skeleton={<SkeletonRows count={1} />}>
+      <QueryState query={useGetListingQuery(listingId)} inline skeleton={<SkeletonRows count={1} />}>
         {(listing) => <MyListingCard listing={listing} />}
       </QueryState>
     </Screen>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Chevron } from '../../../components/Chevron';
 import { Notice } from '../../../components/Notice';
@@ -6,26 +7,27 @@ import { QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { Stack } from '../../../components/Stack';
 import { TeamMark } from '../../../components/TeamMark';
 import { Text } from '../../../components/Text';
+import { useRoomForWords } from '../../../theme';
 import { useGetTeamsQuery } from '../../catalog/catalogApi';
 import { GameChoices } from '../components/GameChoices';
 import { Steps } from '../components/Steps';
 
 function TeamCard({ team, onPress, children }) {
+  const roomForWords = useRoomForWords();
   return (
     <Card onPress={onPress}>
-      <Row gap="md">
+      <Row gap="md" justify="flex-end" wrap>
         <TeamMark team={team} />
-        <Stack grow style={{ gap: 0 }}>
+        <View style={roomForWords}>
           <Text variant="strong" weight="bold">
             {team.name}
           </Text>
           <Text variant="caption" tone="secondary">
             {team.venueName}
           </Text>
-        </Stack>
+        </View>
         {children}
       </Row>
     </Card>
@@ -56,7 +58,7 @@ export function SellScreen() {
             No seller fees, ever. We pay your bank once the buyer has the tickets.
           </Notice>
           <SectionLabel>Which team?</SectionLabel>
-          <QueryState query={teams}>
+          <QueryState query={teams} inline>
             {({ items }) =>
               items.map((each) => (
                 <TeamCard key={each.id} team={each} onPress={() => setTeam(each)}>

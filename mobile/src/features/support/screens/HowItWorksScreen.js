@@ -13,17 +13,15 @@ export function HowItWorksScreen() {
   const config = useGetConfigQuery();
   return (
     <Screen title="How it works">
-      <QueryState query={config} skeleton={<SkeletonCards heights={[180, 140, 260]} />}>
-        {({ serviceFeeCents, ...links }) => (
-          <Stack gap="xl">
-            <Fees serviceFeeCents={serviceFeeCents} />
-            <TopicCard heading="Payment protection" topics={PROTECTION} />
-            <TopicCard heading="Deadlines" topics={DEADLINES} />
-            <HelpLinks {...links} />
-            <IndependenceNote />
-          </Stack>
-        )}
-      </QueryState>
+      <Stack gap="xl">
+        <QueryState query={config} inline skeleton={<SkeletonCards heights={[220, 160]} />}>
+          {({ serviceFeeCents }) => <Fees serviceFeeCents={serviceFeeCents} />}
+        </QueryState>
+        <TopicCard heading="Payment protection" topics={PROTECTION} />
+        <TopicCard heading="Deadlines" topics={DEADLINES} />
+        <HelpLinks {...config.data} />
+        <IndependenceNote />
+      </Stack>
     </Screen>
   );
 }
