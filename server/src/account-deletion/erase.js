@@ -11,8 +11,7 @@ const NOBODY = {
   role: 'fan',
   phoneE164: null,
   phoneVerifiedAt: null,
-  // `payoutAccountId` stays: if a bank sends a payout back later, the provider can still find whose it is.
-  payoutStatus: 'none',
+  // The provider's account and its status stay, so that a payout that a bank sends back can go out again.
   bankLabel: null,
 };
 

@@ -14,7 +14,7 @@ const RECONNECT_MS = 500;
  *
  *   catalog        {gameId?}              a team, venue, game or the fee
  *   listing        {gameId, listingId?}   one listing, or any of a game's
- *   seller         {userId}               what listings show of their seller
+ *   seller         {userId}               what listings show of their seller; `onlyActivity` if just when last seen
  *   order          {orderId, userIds}
  *   account        {userId}
  *   notification   {userId, notification}
