@@ -4,6 +4,8 @@ import { useNow } from '../store/useNow';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
 
+export const DATE_TILE_WIDTH = 52;
+
 export function DateTile({ date }) {
   const styles = useStyles();
   const today = sameDenverDate(date, useNow());
@@ -23,7 +25,8 @@ export function DateTile({ date }) {
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   tile: {
     alignItems: 'center',
-    minWidth: 52,
+    minWidth: DATE_TILE_WIDTH,
+    marginRight: 'auto',
     padding: spacing.xs,
     borderRadius: radius.field,
     backgroundColor: colors.inset,

@@ -6,11 +6,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const CALLED_OFF = { postponed: 'Postponed', cancelled: 'Game canceled' };
-// Fits "Timberwolves".
-const LONG_TEAM_NAME_WIDTH = 98;
 
 export function GameSummary({ game, title = gameTitle(game), detail, trailing, children }) {
-  const roomForWords = useRoomForWords(LONG_TEAM_NAME_WIDTH);
+  const roomForWords = useRoomForWords();
   const separator = useIsNarrow() ? '\n' : ' · ';
   const calledOff = CALLED_OFF[game.status];
   return (

@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, variant = 'stack', onBack, leadi
       <View style={styles.titles}>
         <PinnedText>
           {title ? (
-            <Text role="heading" variant={large ? largeVariant : 'heading'} align={align} numberOfLines={2}>
+            <Text role="heading" variant={large ? largeVariant : 'heading'} align={align} numberOfLines={3}>
               {title}
             </Text>
           ) : null}

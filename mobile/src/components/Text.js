@@ -5,6 +5,8 @@ import { keepTogether } from './keepTogether';
 
 export const MAX_FONT_SCALE = 2;
 const MAX_PINNED_FONT_SCALE = 1.4;
+// Type that starts large grows less, as the phone's own does, so that a word still fits on a line.
+const LARGE_TYPE_SCALES = { title: 1.6, display: 1.5, hero: 1.4 };
 
 const FontScaleLimit = createContext(MAX_FONT_SCALE);
 
@@ -19,7 +21,7 @@ export function Text({ variant = 'body', tone = 'default', weight, align, style,
   const variants = useVariants();
   return (
     <NativeText
-      maxFontSizeMultiplier={fontScaleLimit}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, LARGE_TYPE_SCALES[variant] ?? MAX_FONT_SCALE)}
       {...props}
       style={[
         variants[variant],
