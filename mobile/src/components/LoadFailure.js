@@ -8,7 +8,7 @@ function useWording({ error, refetch }) {
   const offline = useIsOffline();
   const retry = { title: 'Try again', onPress: () => refetch() };
 
-  if (error.status === 404) {
+  if (error.code === 'not_found') {
     return {
       icon: 'magnify-close',
       title: 'There’s nothing here',
