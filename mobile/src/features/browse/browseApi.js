@@ -22,7 +22,10 @@ const browseApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetGameListingsInfiniteQuery, useGetSectionPricesQuery, useGetListingQuery } = browseApi;
+export const { useGetSectionPricesQuery, useGetListingQuery } = browseApi;
+
+/** Fetches the pages and keeps them fresh, and reads nothing. */
+export const useGameListingsFetch = browseApi.endpoints.getGameListings.useInfiniteQuerySubscription;
 
 /** Reads the pages that are already loaded, and fetches nothing. */
 export const useLoadedGameListings = browseApi.endpoints.getGameListings.useInfiniteQueryState;

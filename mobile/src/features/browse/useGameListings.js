@@ -1,10 +1,6 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { usePagedList } from '../../api/pagedList';
-import {
-  useGetGameListingsInfiniteQuery,
-  useGetSectionPricesQuery,
-  useLoadedGameListings,
-} from './browseApi';
+import { useGameListingsFetch, useGetSectionPricesQuery, useLoadedGameListings } from './browseApi';
 
 // Every list is in the same order, so a section's own page only adds to these rows.
 function rowsKnownOf(sectionId, wholeGame, prices) {
@@ -15,7 +11,9 @@ function rowsKnownOf(sectionId, wholeGame, prices) {
 
 /** A game's rows and section prices under its filters. A section shows what is known of it while it loads. */
 export function useGameListings({ gameId, sectionId, quantity }) {
-  const list = usePagedList(useGetGameListingsInfiniteQuery({ gameId, sectionId, quantity }));
+  // After a tap the known rows are drawn first, and the rest are asked for a frame later.
+  const fetching = useGameListingsFetch({ gameId, sectionId: useDeferredValue(sectionId), quantity });
+  const list = usePagedList({ ...useLoadedGameListings({ gameId, sectionId, quantity }), ...fetching });
   const { currentData: wholeGame } = usePagedList(useLoadedGameListings({ gameId, quantity }));
   const prices = useGetSectionPricesQuery({ gameId, quantity });
   const loaded = list.currentData;

@@ -81,6 +81,8 @@ export function GameListings({ game, firstSectionId, now }) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
+      // A section tap replaces every row that is drawn, so few are drawn ahead.
+      drawDistance={250}
       onScroll={onScroll}
       onEndReached={listings.loadMore}
       onEndReachedThreshold={2}
