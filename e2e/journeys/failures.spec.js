@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support/fixtures.js';
-import { button, heading, shown } from '../support/locators.js';
+import { button, heading, listingRows, shown } from '../support/locators.js';
 import { seatsOnSale } from '../support/trading.js';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -66,6 +66,24 @@ test('an order that can’t be refreshed says that it may be out of date', async
   await warning.click();
   await expect(heading(page, 'Accept your tickets')).toBeVisible();
   await expect(warning).toBeHidden();
+});
+
+test('a listing that can’t be refreshed says so, and a retry shows its new price', async ({
+  server,
+  openApp,
+}) => {
+  const { seller, listing } = await seatsOnSale(server);
+  const broken = `/api/listings/${listing.id}`;
+  const { page, mend } = await openBrokenApp(openApp, { broken, path: `/games/${listing.gameId}` });
+  const warning = page.getByRole('button', { name: /May be out of date/ });
+
+  await listingRows(page).click();
+  await expect(warning).toBeVisible();
+
+  await seller.ok.patch(broken, { pricePerTicketCents: 4000 });
+  await mend();
+  await warning.click();
+  await expect(shown(page, '$88.00')).toHaveCount(2);
 });
 
 test('a link to someone else’s order leads on to Home, not to a retry', async ({ server, openApp }) => {

@@ -30,6 +30,9 @@ export const useGameListingsFetch = browseApi.endpoints.getGameListings.useInfin
 /** Reads the pages that are already loaded, and fetches nothing. */
 export const useLoadedGameListings = browseApi.endpoints.getGameListings.useInfiniteQueryState;
 
+/** Fetches the game again, with its rows and its section prices. */
+export const refreshGame = (gameId) => api.util.invalidateTags([{ type: 'Game', id: gameId }]);
+
 /**
  * A row holds all that a buyer sees of a listing, so Listing can open at once, and offline too. Its own
  * seller's screens need more than that, and wait for the server.

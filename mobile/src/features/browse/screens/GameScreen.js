@@ -1,9 +1,11 @@
 import { formatGameStart, gameTitle, isOnSale } from '@beehive-seats/core/games';
+import { useDispatch } from 'react-redux';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useLiveGame } from '../../../store/useLive';
 import { useNow } from '../../../store/useNow';
 import { useGetConfigQuery, useGetGameQuery } from '../../catalog/catalogApi';
+import { refreshGame } from '../browseApi';
 import { BrowseSkeleton } from '../components/BrowseSkeleton';
 import { GameListings } from '../components/GameListings';
 import { SalesClosed } from '../components/SalesClosed';
@@ -12,6 +14,8 @@ export function GameScreen({ route }) {
   const { gameId, sectionId } = route.params;
   const query = useGetGameQuery(gameId);
   const now = useNow();
+  const dispatch = useDispatch();
+  const refetch = () => dispatch(refreshGame(gameId));
   useLiveGame(gameId);
   // Listing needs the fee, and the signal may be gone by the time a row is tapped.
   useGetConfigQuery();
@@ -22,7 +26,7 @@ export function GameScreen({ route }) {
       title={query.data ? gameTitle(query.data) : 'Game'}
       subtitle={query.data && `${formatGameStart(query.data, now)} · ${query.data.venueName}`}
     >
-      <QueryState query={query} skeleton={<BrowseSkeleton />} padded>
+      <QueryState query={{ ...query, refetch }} skeleton={<BrowseSkeleton />} padded>
         {(game) =>
           isOnSale(game, now) ? (
             <GameListings key={`${game.id} ${sectionId}`} game={game} firstSectionId={sectionId} now={now} />

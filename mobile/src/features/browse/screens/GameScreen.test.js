@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { GAME, aRow, watchAnswers } from '../../../../test/browseFixtures';
-import { NO_ANSWER, aUser, listOf, renderApp } from '../../../../test/renderApp';
+import { NO_ANSWER, aUser, listOf, refusal, renderApp } from '../../../../test/renderApp';
 import { keepTogether } from '../../../components/keepTogether';
 
 const LOWER = aRow({
@@ -133,6 +133,25 @@ it('offers a retry when the seats take too long', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Section 7 · Row 12')).toBeOnTheScreen();
+});
+
+it('retries a game that failed to load, and its rows with it after a failed refresh', async () => {
+  const failure = refusal(500, 'internal', 'Something went wrong.');
+  const app = await openGame({ answers: { 'GET /games/g1': failure } });
+  const answer = (game, rows) =>
+    Object.assign(app.answers, { 'GET /games/g1': game, 'GET /games/g1/listings': rows });
+  await screen.findByText('We couldn’t load this');
+  answer(GAME, listOf([LOWER]));
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await screen.findByText('Section 7 · Row 12');
+
+  answer(failure, failure);
+  await app.emit('game', { gameId: 'g1' });
+  const warning = await screen.findByText('May be out of date');
+  answer(GAME, listOf([UPPER]));
+  fireEvent.press(warning);
+
+  await waitFor(() => expect(shownPlaces()).toEqual(['Section 112 · Row 3']));
 });
 
 it('opens a row offline, with buying turned off', async () => {

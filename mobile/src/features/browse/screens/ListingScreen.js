@@ -45,7 +45,7 @@ export function ListingScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={forSale && <BuyBar listingId={listing.id} price={offer.price} />}
     >
-      <QueryState query={listing ? config : query} skeleton={<BrowseSkeleton />}>
+      <QueryState query={listing && !config.data ? config : query} skeleton={<BrowseSkeleton />}>
         {() => (
           <>
             <ListingNotice game={listing.game} offer={offer} gameOnSale={isOnSale(listing.game, now)} />
