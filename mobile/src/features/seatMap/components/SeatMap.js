@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useRoomForWords } from '../../../theme';
 import { useZoom } from '../useZoom';
 import { frameAspectRatio, spotOf } from '../viewport';
 import { Chart } from './Chart';
@@ -20,6 +20,7 @@ const Caption = (props) => <Text variant="small" tone="secondary" {...props} />;
  */
 export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSelect, action }) {
   const styles = useStyles();
+  const roomForWords = useRoomForWords();
   const [listOpen, setListOpen] = useState(false);
   const selected = venue.sections.find(({ id }) => id === selectedId);
   const showsPrices = venue.sections.some(({ id }) => prices?.[id]);
@@ -72,12 +73,12 @@ export const SeatMap = memo(function SeatMap({ venue, selectedId, prices, onSele
           </Stack>
         )}
       </Row>
-      <Row gap="xs" style={styles.footer}>
-        <View style={styles.captions}>
+      <Row gap="xs" justify="flex-end" wrap style={styles.footer}>
+        <View style={roomForWords}>
           {showsPrices && <Caption>Price each, with fee</Caption>}
           {venue.approximate && <Caption>Approximate layout</Caption>}
         </View>
-        {onSelect && buttons}
+        {onSelect && <Row gap="xs">{buttons}</Row>}
         {action}
       </Row>
       {listOpen && (
@@ -98,5 +99,4 @@ const useStyles = makeStyles(({ spacing }) => ({
   chart: { flex: 1, maxWidth: 520 },
   aside: { alignSelf: 'flex-start', marginRight: spacing.xs },
   footer: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: spacing.sm },
-  captions: { flex: 1 },
 }));
