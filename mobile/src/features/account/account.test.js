@@ -79,6 +79,11 @@ test('season seats show where each request stands, and a rejected one is sent ag
   });
 });
 
+test('a suspended member is told what a deletion keeps', async () => {
+  await open('DeleteAccount', {}, aUser({ suspended: true }));
+  expect(await screen.findByText('Your suspension stays for a year')).toBeOnTheScreen();
+});
+
 test('a deletion that is blocked gives the reason and keeps the user signed in', async () => {
   const app = await open('DeleteAccount', {
     'DELETE /me': refusal(409, 'account_in_use', 'A payout is on its way.'),

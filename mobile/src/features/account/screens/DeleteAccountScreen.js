@@ -81,6 +81,13 @@ function DeleteAccount({ navigation, me }) {
           title="Past orders stay on record"
           subtitle="Without your name, for the other fan and our books"
         />
+        {me.suspended && (
+          <ListRow
+            icon="lock-outline"
+            title="Your suspension stays for a year"
+            subtitle="We keep a scrambled form of your number to recognize it"
+          />
+        )}
       </Menu>
     </Screen>
   );
